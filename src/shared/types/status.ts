@@ -1,0 +1,53 @@
+import {
+  controllerIdSchema,
+  gpsPositionSchema,
+  incidentStatusSchema,
+  timestampSchema,
+} from '@wegbaken/contracts/api';
+import { z } from 'zod';
+
+export const mastStateSchema = z.enum([
+  'down',
+  'rising',
+  'up',
+  'lowering',
+  'fault',
+]);
+export type MastState = z.infer<typeof mastStateSchema>;
+
+export const arrowSchema = z.enum(['none', 'left', 'right']);
+export type Arrow = z.infer<typeof arrowSchema>;
+
+export const signalsSchema = z.object({
+  amber: z.boolean(),
+  arrow: arrowSchema,
+});
+export type Signals = z.infer<typeof signalsSchema>;
+
+export const statusSnapshotSchema = z.object({
+  controllerId: controllerIdSchema,
+  /** The phone's time of receipt. */
+  takenAt: timestampSchema,
+  sequenceNumber: z.int(),
+  batteryVolts: z.number(),
+  isBatteryLow: z.boolean(),
+  mastState: mastStateSchema,
+  mastPositionPercent: z.int().min(0).max(100),
+  /** Null when the vehicle does not report its parking brake. */
+  parkingBrake: z.boolean().nullable(),
+  displayOn: z.boolean(),
+  displayContentId: z.string().nullable(),
+  contentName: z.string().nullable(),
+  /** SHA-256 of the raw upload payload, in hexadecimal. */
+  contentHash: z.string().nullable(),
+  signals: signalsSchema,
+  incidentStatus: incidentStatusSchema,
+  linkedPlate: z.string(),
+  gpsFix: z.boolean(),
+  gpsPosition: gpsPositionSchema.nullable(),
+});
+export type StatusSnapshot = z.infer<typeof statusSnapshotSchema>;
+
+export function isMastMoving(mastState: MastState): boolean {
+  return mastState === 'rising' || mastState === 'lowering';
+}
