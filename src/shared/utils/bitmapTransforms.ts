@@ -8,7 +8,7 @@ import {
   setPixel,
 } from './bitmap';
 
-export interface Bounds extends Point, DisplaySize {}
+interface Bounds extends Point, DisplaySize {}
 
 /** Returns up to 8 pixels from `pixelIndex` on, in the high bits of one byte. */
 function readPixelByte(
@@ -59,6 +59,13 @@ export function stampBitmap(
     }
   }
   return result;
+}
+
+export function cropBitmap(bitmap: Bitmap, bounds: Bounds): Bitmap {
+  return stampBitmap(createBitmap(bounds), bitmap, {
+    x: -bounds.x,
+    y: -bounds.y,
+  });
 }
 
 /** `horizontal` swaps left and right; `vertical` swaps top and bottom. */
@@ -132,4 +139,16 @@ export function getLitBounds({ width, height, bytes }: Bitmap): Bounds | null {
   return maxY < 0
     ? null
     : { x: minX, y: minY, width: maxX - minX + 1, height: maxY - minY + 1 };
+}
+
+/** Returns a bitmap of `size` with the lit pixels of `bitmap` in its centre. */
+export function centreBitmap(bitmap: Bitmap, size: DisplaySize): Bitmap {
+  const bounds = getLitBounds(bitmap);
+  if (!bounds) {
+    return createBitmap(size);
+  }
+  return stampBitmap(createBitmap(size), bitmap, {
+    x: Math.floor((size.width - bounds.width) / 2) - bounds.x,
+    y: Math.floor((size.height - bounds.height) / 2) - bounds.y,
+  });
 }
