@@ -52,7 +52,14 @@ export const radii = { field: 6, card: 12, sheet: 20 } as const;
 /** Minimum touch target sizes in dp. The user may wear gloves. */
 export const touchTargets = { regular: 48, vehicleControl: 52 } as const;
 
+/** Both exclude the safe area inset. */
+export const HEADER_HEIGHT = 60;
+export const TAB_BAR_HEIGHT = 56;
+
 export const PRESSED_OPACITY = 0.7;
+
+/** Above this system font scale, labels no longer fit four controls to a row. */
+export const MAX_FONT_SCALE = 1.3;
 
 export const textStyles = {
   display: { fontSize: 32, fontWeight: '700' },

@@ -1,0 +1,106 @@
+import type { i18n as I18n } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LocalizedText } from '../shared/types/language';
+import type { Alerts, Services } from '../shared/types/services';
+
+/** A full disk fails every background write, and their toasts must not hide a command's. */
+const WRITE_ERROR_INTERVAL_MS = 60_000;
+
+export interface Toast {
+  tone: 'success' | 'warning' | 'error';
+  text: string;
+}
+
+export interface Confirmation {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+export interface FeedbackState {
+  /** The most recent toast. */
+  toast: Toast | null;
+  /** Shows a toast with its haptic, and announces it to screen readers. */
+  showToast(tone: Toast['tone'], getText: LocalizedText): void;
+  /** The success haptic and announcement, for a result that the screen already shows. */
+  announceSuccess(getText: LocalizedText): void;
+  /** The error haptic and announcement, for a failure that the screen already shows. */
+  announceFailure(getText: LocalizedText): void;
+  announceAlarm(getText: LocalizedText): void;
+  /** The rejection handler for a storage write that no screen awaits. */
+  showWriteError(error: unknown): void;
+  showAlert: Alerts['showAlert'];
+  /** Shows a native alert with Cancel, and resolves with whether the user confirmed. */
+  requestConfirmation(confirmation: Confirmation): Promise<boolean>;
+  reportError(error: unknown): void;
+}
+
+export type FeedbackStore = StoreApi<FeedbackState>;
+
+export function createFeedbackStore(
+  {
+    alerts,
+    device,
+    errorReporter,
+  }: Pick<Services, 'alerts' | 'device' | 'errorReporter'>,
+  { t }: I18n,
+): FeedbackStore {
+  let lastWriteErrorAtMs = -Infinity;
+
+  return createStore<FeedbackState>((set, get) => ({
+    toast: null,
+
+    showToast(tone, getText) {
+      set({ toast: { tone, text: getText(t) } });
+      if (tone === 'success') {
+        get().announceSuccess(getText);
+      } else {
+        get().announceFailure(getText);
+      }
+    },
+
+    announceSuccess(getText) {
+      device.triggerHaptic('success');
+      device.announceText(getText(t));
+    },
+
+    announceFailure(getText) {
+      device.triggerHaptic('error');
+      device.announceText(getText(t));
+    },
+
+    announceAlarm(getText) {
+      device.triggerHaptic('alarm');
+      device.announceText(getText(t));
+    },
+
+    showWriteError(error) {
+      if (Date.now() - lastWriteErrorAtMs >= WRITE_ERROR_INTERVAL_MS) {
+        lastWriteErrorAtMs = Date.now();
+        errorReporter.reportError(error);
+        get().showToast('error', () => t('storage.writeFailed'));
+      }
+    },
+
+    showAlert: options => alerts.showAlert(options),
+
+    async requestConfirmation({ title, message, confirmLabel, isDestructive }) {
+      const answer = await alerts.showAlert({
+        title,
+        message,
+        buttons: [
+          { value: 'cancel', label: t('common.cancel'), style: 'cancel' },
+          {
+            value: 'confirm',
+            label: confirmLabel,
+            style: isDestructive ? 'destructive' : undefined,
+          },
+        ],
+      });
+      return answer === 'confirm';
+    },
+
+    reportError: error => errorReporter.reportError(error),
+  }));
+}
