@@ -41,8 +41,8 @@ function extractGlyph(font: BdfFont, character: string): Glyph {
   const bitmap = parsePixelRows(bdfGlyph.draw(1).bindata, '1');
   const bounds = getLitBounds(bitmap);
   if (!bounds) {
-    // The advance of a space includes the spacing on both sides of it.
-    const width = Number(dwx0) - 2 * GLYPH_SPACING;
+    // The advance of a space includes the spacing after it.
+    const width = Number(dwx0) - GLYPH_SPACING;
     return { width, height: 0, ascent: 0, pixels: '' };
   }
   return {

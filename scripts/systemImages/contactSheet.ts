@@ -1,0 +1,65 @@
+import { Resvg } from '@resvg/resvg-js';
+import { colors } from '../../src/shared/constants/theme';
+import type { FrameSequence } from '../../src/shared/types/animation';
+import type { Catalogue, SystemImage } from '../../src/shared/types/catalogue';
+import { type Bitmap, decodeBitmap } from '../../src/shared/utils/bitmap';
+import { createBitmapPath } from '../../src/shared/utils/bitmapPath';
+import {
+  countLitPixels,
+  cropBitmap,
+} from '../../src/shared/utils/bitmapTransforms';
+import { renderTextLine } from '../../src/shared/utils/text/textLayout';
+
+const COLUMN_COUNT = 4;
+const ZOOM = 2;
+// In display pixels, before ZOOM.
+const CELL_WIDTH = 232;
+const CELL_HEIGHT = 72;
+const CELL_PADDING = 8;
+const LABEL_HEIGHT = 12;
+const PANEL_GAP = 4;
+
+function getBrightestFrame(variant: FrameSequence): Bitmap {
+  return variant.frames
+    .map(frame => decodeBitmap(frame.pixels, variant))
+    .sort((first, second) => countLitPixels(second) - countLitPixels(first))[0];
+}
+
+function createCellSvg(image: SystemImage): string {
+  const label = cropBitmap(renderTextLine(image.names.en.toUpperCase(), 9), {
+    x: 0,
+    y: 0,
+    width: CELL_WIDTH,
+    height: LABEL_HEIGHT,
+  });
+  let svg = `<path d="${createBitmapPath(label)}" stroke="${colors.text}"/>`;
+  let x = 0;
+  for (const variant of image.variants) {
+    svg += `<g transform="translate(${x} ${LABEL_HEIGHT})">
+      <rect width="${variant.width}" height="${variant.height}" fill="${colors.ledPanel}"/>
+      <path d="${createBitmapPath(getBrightestFrame(variant))}" stroke="${colors.ledLit}"/>
+    </g>`;
+    x += variant.width + PANEL_GAP;
+  }
+  return svg;
+}
+
+/** Returns a PNG with one frame of every image in every size. */
+export function renderContactSheet({ images }: Catalogue): Buffer {
+  const cells = images.map((image, index) => {
+    const x = CELL_PADDING + (index % COLUMN_COUNT) * CELL_WIDTH;
+    const y = CELL_PADDING + Math.floor(index / COLUMN_COUNT) * CELL_HEIGHT;
+    return `<g transform="translate(${x} ${y})">${createCellSvg(image)}</g>`;
+  });
+  const width = COLUMN_COUNT * CELL_WIDTH;
+  const height =
+    CELL_PADDING + Math.ceil(images.length / COLUMN_COUNT) * CELL_HEIGHT;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${cells.join('')}</svg>`;
+  return new Resvg(svg, {
+    background: colors.border,
+    fitTo: { mode: 'zoom', value: ZOOM },
+    font: { loadSystemFonts: false },
+  })
+    .render()
+    .asPng();
+}
