@@ -3,19 +3,14 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import {
-  AccessibilityInfo,
-  AppState,
-  Linking,
-  Platform,
-  Vibration,
-} from 'react-native';
+import { AccessibilityInfo, Linking, Platform, Vibration } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { findBestLanguageTag } from 'react-native-localize';
 import { distinctUntilChanged, Observable } from 'rxjs';
 import { version } from '../../package.json';
 import { languageSchema } from '../shared/types/language';
 import type { Device, HapticKind } from '../shared/types/services';
+import { isForeground$ } from './foreground';
 
 const ANDROID_SETTINGS_ACTIONS = {
   bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
@@ -27,25 +22,12 @@ const ANDROID_SETTINGS_ACTIONS = {
 const ALARM_PATTERN_MS =
   Platform.OS === 'android' ? [0, 600, 200, 600, 200, 600] : [0, 800, 800];
 
-function observeForeground(): Observable<boolean> {
-  return new Observable<boolean>(subscriber => {
-    // iOS reports 'inactive' under a system alert or Control Centre, while the app still runs.
-    subscriber.next(AppState.currentState !== 'background');
-    const subscription = AppState.addEventListener('change', appState =>
-      subscriber.next(appState !== 'background'),
-    );
-    return () => subscription.remove();
-  }).pipe(distinctUntilChanged());
-}
-
-function observeOnline(): Observable<boolean> {
-  return new Observable<boolean>(subscriber =>
-    // isConnected is null while the network type is unknown.
-    NetInfo.addEventListener(({ isConnected }) =>
-      subscriber.next(isConnected !== false),
-    ),
-  ).pipe(distinctUntilChanged());
-}
+const isOnline$ = new Observable<boolean>(subscriber =>
+  // isConnected is null while the network type is unknown.
+  NetInfo.addEventListener(({ isConnected }) =>
+    subscriber.next(isConnected !== false),
+  ),
+).pipe(distinctUntilChanged());
 
 function triggerHaptic(kind: HapticKind): void {
   if (kind === 'alarm') {
@@ -65,8 +47,8 @@ export function createDevice(): Device {
     appVersion: version,
     preferredLanguage:
       findBestLanguageTag(languageSchema.options)?.languageTag ?? 'en',
-    isForeground$: observeForeground(),
-    isOnline$: observeOnline(),
+    isForeground$,
+    isOnline$,
     triggerHaptic,
     announceText: text => AccessibilityInfo.announceForAccessibility(text),
     setKeepAwake: isEnabled =>
