@@ -1,4 +1,5 @@
 import { ResultCode } from '@wegbaken/contracts/controller';
+import type { CommandOutcome } from '../../types/command';
 
 const CONTROLLER_REASON_CODES = [
   'INVALID_REQUEST',
@@ -31,4 +32,8 @@ export function getReasonCode(resultCode: ResultCode): string {
     CONTROLLER_REASON_CODES.find(code => ResultCode[code] === resultCode) ??
     `CODE_${resultCode}`
   );
+}
+
+export function createRefusal(reasonCode: ReasonCode): CommandOutcome {
+  return { result: 'refused', reasonCode };
 }

@@ -1,0 +1,110 @@
+import {
+  CHUNK_HEADER_LENGTH,
+  CHUNKS_PER_ACKNOWLEDGEMENT,
+  encodeChunk,
+  type UploadProgress,
+} from '@wegbaken/contracts/controller';
+import { Observable, Subject, switchMap, timer } from 'rxjs';
+import type { UploadParameters } from './handshake';
+import type { PacketQueue } from './packetQueue';
+
+/** Written chunks wait in the phone's Bluetooth stack, where Stop cannot overtake them. */
+const MAX_WINDOW_CHUNK_COUNT = 12;
+const RETRANSMISSION_TIMEOUT_MS = 300;
+
+export interface ChunkTransfer {
+  uploadId: number;
+  payload: Uint8Array;
+  progress$: Observable<UploadProgress>;
+}
+
+/**
+ * Writes `payload` with go-back-N retransmission until unsubscribed.
+ * Emits the acknowledged length each time it grows.
+ */
+export function sendChunks(
+  queue: PacketQueue,
+  parameters: UploadParameters,
+  { uploadId, payload, progress$ }: ChunkTransfer,
+): Observable<number> {
+  const chunkLength = parameters.maxPacketLength - CHUNK_HEADER_LENGTH;
+  const fullWindowLength =
+    Math.min(parameters.windowChunkCount, MAX_WINDOW_CHUNK_COUNT) * chunkLength;
+
+  return new Observable(subscriber => {
+    const activity$ = new Subject<void>();
+    let windowLength = fullWindowLength;
+    let acknowledgedLength = 0;
+    let writtenLength = 0;
+    let nextOffset = 0;
+    let isChunkQueued = false;
+
+    function takeChunk(): Uint8Array[] {
+      const offset = nextOffset;
+      const data = payload.subarray(offset, offset + chunkLength);
+      nextOffset += data.length;
+      writtenLength = Math.max(writtenLength, nextOffset);
+      return [encodeChunk({ uploadId, offset, data })];
+    }
+
+    function fillWindow(): void {
+      const windowEnd = Math.min(
+        acknowledgedLength + windowLength,
+        payload.length,
+      );
+      if (isChunkQueued || nextOffset >= windowEnd) {
+        return;
+      }
+      isChunkQueued = true;
+      const written$ = queue.enqueueJob({
+        priority: 'chunk',
+        characteristic: 'upload',
+        createPackets: takeChunk,
+      });
+      subscriber.add(
+        written$.subscribe(() => {
+          isChunkQueued = false;
+          activity$.next();
+          fillWindow();
+        }),
+      );
+    }
+
+    function handleProgress({ receivedLength, hasGap }: UploadProgress): void {
+      // Only the final response acknowledges the whole payload.
+      const maxReceivedLength = Math.min(writtenLength, payload.length - 1);
+      if (
+        receivedLength < acknowledgedLength ||
+        receivedLength > maxReceivedLength
+      ) {
+        return;
+      }
+      const hasAdvanced = receivedLength > acknowledgedLength;
+      acknowledgedLength = receivedLength;
+      nextOffset = hasGap
+        ? receivedLength
+        : Math.max(nextOffset, receivedLength);
+      windowLength = fullWindowLength;
+      activity$.next();
+      fillWindow();
+      if (hasAdvanced) {
+        subscriber.next(receivedLength);
+      }
+    }
+
+    function retransmitChunks(): void {
+      // The smallest window that the controller answers keeps chunks from piling up on a silent link.
+      windowLength = CHUNKS_PER_ACKNOWLEDGEMENT * chunkLength;
+      nextOffset = acknowledgedLength;
+      fillWindow();
+    }
+
+    subscriber.add(progress$.subscribe(handleProgress));
+    subscriber.add(
+      activity$
+        .pipe(switchMap(() => timer(RETRANSMISSION_TIMEOUT_MS)))
+        .subscribe(retransmitChunks),
+    );
+    fillWindow();
+  });
+}
