@@ -14,9 +14,10 @@ const COLUMN_COUNT = 4;
 const ZOOM = 2;
 // In display pixels, before ZOOM.
 const CELL_WIDTH = 232;
-const CELL_HEIGHT = 72;
+const CELL_HEIGHT = 66;
 const CELL_PADDING = 8;
-const LABEL_HEIGHT = 12;
+const LABEL_HEIGHT = 10;
+const LABEL_TEXT_HEIGHT = 8;
 const PANEL_GAP = 4;
 
 function getBrightestFrame(variant: FrameSequence): Bitmap {
@@ -26,7 +27,9 @@ function getBrightestFrame(variant: FrameSequence): Bitmap {
 }
 
 function createCellSvg(image: SystemImage): string {
-  const label = cropBitmap(renderTextLine(image.names.en.toUpperCase(), 9), {
+  const name = renderTextLine(image.names.en.toUpperCase(), LABEL_TEXT_HEIGHT);
+  // createBitmapPath needs a width that is a multiple of 8, as CELL_WIDTH is.
+  const label = cropBitmap(name, {
     x: 0,
     y: 0,
     width: CELL_WIDTH,

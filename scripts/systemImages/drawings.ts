@@ -5,7 +5,7 @@ import {
   mirrorBitmap,
   stampBitmap,
 } from '../../src/shared/utils/bitmapTransforms';
-import { joinHorizontally, joinVertically } from './joinBitmaps';
+import { joinHorizontally } from './joinBitmaps';
 import { renderLettering } from './lettering';
 import { readPictogram } from './pixelArt';
 
@@ -14,8 +14,11 @@ export type Drawing = (displaySize: DisplaySize) => Bitmap;
 
 const CHEVRON_COUNT = 3;
 const MIN_CAPTIONED_DISPLAY_WIDTH = 96;
-const CAPTION_GAP = 3;
+const MIN_CAPTION_GAP = 3;
 const TEXT_MARGIN_Y = 1;
+// Fractions of the ring's diameter: the largest box whose corners stay clear of the ring.
+const DIGITS_WIDTH_RATIO = 0.62;
+const DIGITS_HEIGHT_RATIO = 0.5;
 
 export function drawPictogram(name: string): Drawing {
   return size => readPictogram(name, size);
@@ -37,9 +40,10 @@ export function addCaption(drawing: Drawing, caption: string): Drawing {
     if (size.width < MIN_CAPTIONED_DISPLAY_WIDTH) {
       return symbol;
     }
-    const width = size.width - symbol.width - CAPTION_GAP;
+    const width = size.width - symbol.width - MIN_CAPTION_GAP;
     const lettering = drawText(caption)({ width, height: size.height });
-    return joinHorizontally([symbol, lettering], CAPTION_GAP);
+    const extraGap = Math.floor((width - lettering.width) / 2);
+    return joinHorizontally([symbol, lettering], MIN_CAPTION_GAP + extraGap);
   };
 }
 
@@ -57,22 +61,22 @@ export function drawChevrons(litCount: number): Drawing {
   };
 }
 
-/** Draws a lamp in each left corner. */
-export function drawLampPair(): Drawing {
+/** Draws a lamp in both corners of `edge`. */
+export function drawLampPair(edge: 'top' | 'bottom'): Drawing {
   return size => {
     const lamp = readPictogram('lamp', size);
-    const pair = joinVertically([lamp, lamp], size.height - 2 * lamp.height);
-    return stampBitmap(createBitmap(size), pair, { x: 0, y: 0 });
+    const pair = joinHorizontally([lamp, lamp], size.width - 2 * lamp.width);
+    const y = edge === 'top' ? 0 : size.height - lamp.height;
+    return stampBitmap(createBitmap(size), pair, { x: 0, y });
   };
 }
 
 export function drawSpeedLimit(speedKmh: number): Drawing {
   return size => {
     const ring = readPictogram('ring', size);
-    // The largest box whose corners stay clear of the ring.
     const digits = renderLettering(String(speedKmh), {
-      width: Math.round(ring.width * 0.6),
-      height: ring.height / 2,
+      width: Math.round(ring.width * DIGITS_WIDTH_RATIO),
+      height: Math.round(ring.height * DIGITS_HEIGHT_RATIO),
     });
     return stampBitmap(ring, centreBitmap(digits, ring), { x: 0, y: 0 });
   };

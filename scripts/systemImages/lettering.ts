@@ -16,7 +16,12 @@ const MIN_LETTER_WIDTH = 6;
 const MAX_LETTER_WIDTH = 22;
 // Letter height divided by letter width.
 const MIN_ASPECT_RATIO = 1.3;
-const MAX_ASPECT_RATIO = 2.4;
+const MAX_ASPECT_RATIO = 2.5;
+// Fractions of the letter width.
+const STROKE_RATIO = 0.29;
+const LETTER_SPACING_RATIO = 1 / 6;
+// Fraction of the available height.
+const LINE_SPACING_RATIO = 1 / 12;
 
 const MIN_LIT_ALPHA = 128;
 const BYTES_PER_RGBA_PIXEL = 4;
@@ -49,7 +54,7 @@ function renderLetter(character: string, letterSize: DisplaySize): Bitmap {
     throw new Error(`LETTER_SHAPES has no entry for "${character}"`);
   }
   const [widthRatio, path] = shape;
-  const strokeWidth = Math.ceil(letterSize.width / 4);
+  const strokeWidth = Math.round(letterSize.width * STROKE_RATIO);
   const idealSpanX = Math.max(
     0,
     Math.round(letterSize.width * widthRatio) - strokeWidth,
@@ -70,7 +75,10 @@ function renderLetter(character: string, letterSize: DisplaySize): Bitmap {
 
 function renderWord(word: string, letterSize: DisplaySize): Bitmap {
   const letters = [...word].map(letter => renderLetter(letter, letterSize));
-  return joinHorizontally(letters, Math.round(letterSize.width / 6));
+  return joinHorizontally(
+    letters,
+    Math.round(letterSize.width * LETTER_SPACING_RATIO),
+  );
 }
 
 /**
@@ -79,7 +87,7 @@ function renderWord(word: string, letterSize: DisplaySize): Bitmap {
  */
 export function renderLettering(text: string, maxSize: DisplaySize): Bitmap {
   const words = text.split(' ');
-  const lineSpacing = Math.round(maxSize.height / 12);
+  const lineSpacing = Math.round(maxSize.height * LINE_SPACING_RATIO);
   const maxLetterHeight = Math.floor(
     (maxSize.height - lineSpacing * (words.length - 1)) / words.length,
   );

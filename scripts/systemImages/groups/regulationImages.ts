@@ -5,17 +5,17 @@ export const REGULATION_IMAGES: ImageSource[] = [
   {
     id: 'speed-limit-50',
     names: { en: 'Speed limit 50', nl: 'Maximumsnelheid 50' },
-    frames: [addCaption(drawSpeedLimit(50), 'MAX')],
+    frames: [drawSpeedLimit(50)],
   },
   {
     id: 'speed-limit-70',
     names: { en: 'Speed limit 70', nl: 'Maximumsnelheid 70' },
-    frames: [addCaption(drawSpeedLimit(70), 'MAX')],
+    frames: [drawSpeedLimit(70)],
   },
   {
     id: 'speed-limit-90',
     names: { en: 'Speed limit 90', nl: 'Maximumsnelheid 90' },
-    frames: [addCaption(drawSpeedLimit(90), 'MAX')],
+    frames: [drawSpeedLimit(90)],
   },
   {
     id: 'no-overtaking',

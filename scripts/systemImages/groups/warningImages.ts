@@ -10,7 +10,7 @@ export const WARNING_IMAGES: ImageSource[] = [
   {
     id: 'caution-lamps',
     names: { en: 'Caution lamps', nl: 'Attentie' },
-    frames: [drawLampPair(), mirrorDrawing(drawLampPair())],
+    frames: [drawLampPair('top'), drawLampPair('bottom')],
   },
   {
     id: 'danger',
@@ -30,7 +30,7 @@ export const WARNING_IMAGES: ImageSource[] = [
   {
     id: 'road-works',
     names: { en: 'Road works', nl: 'Werk in uitvoering' },
-    frames: [addCaption(drawPictogram('j16-road-works'), 'WEG- WERK')],
+    frames: [addCaption(drawPictogram('j16-road-works'), 'WERK')],
   },
   {
     id: 'slippery-road',

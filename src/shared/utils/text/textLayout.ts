@@ -69,8 +69,13 @@ function renderTwoPhases(
   size: DisplaySize,
 ): Bitmap[] | null {
   const splitIndices = rankSplitIndices(segments);
+  const tripleHeightSize = { width: size.width, height: 3 * size.height };
   for (const font of FONTS) {
     const measured = measureSegments(segments, font);
+    // Trying every split is slow, so skip a font in which the text overflows even three displays.
+    if (!wrapSegments(measured, font, tripleHeightSize)) {
+      continue;
+    }
     for (const splitIndex of splitIndices) {
       const first = wrapSegments(measured.slice(0, splitIndex), font, size);
       const second =
