@@ -38,6 +38,10 @@ interface AnimationGridProps extends GridProps {
   summaries: readonly ContentSummary[];
 }
 
+function getCellKey(summary: ContentSummary): string {
+  return `${summary.id}/${formatSize(summary)}`;
+}
+
 function splitRows(
   summaries: readonly ContentSummary[],
   columnCount: number,
@@ -70,15 +74,19 @@ export function SectionedAnimationGrid({
       data: splitRows(section.summaries, columnCount),
     }));
 
+  const firstSummary = listSections.at(0)?.summaries[0];
+
   return (
     <SectionList
+      // Remounting scrolls to the top when a filter or a save changes the first cell.
+      key={firstSummary && getCellKey(firstSummary)}
       sections={listSections}
       keyExtractor={(_, rowIndex) => String(rowIndex)}
       renderItem={({ item: row }) => (
         <View style={styles.row}>
           {row.map(summary => (
             <AnimationCell
-              key={`${summary.id}/${formatSize(summary)}`}
+              key={getCellKey(summary)}
               summary={summary}
               width={rowWidth / columnCount - CELL_GAP}
               {...cellHandlers}
@@ -105,10 +113,7 @@ export function SectionedAnimationGrid({
         setGridWidth(event.nativeEvent.layout.width || gridWidth)
       }
       style={styles.list}
-      contentContainerStyle={[
-        styles.content,
-        listSections.length > 0 && { paddingBottom: bottomInset },
-      ]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
     />
   );
 }
