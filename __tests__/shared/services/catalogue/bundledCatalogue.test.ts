@@ -36,15 +36,15 @@ function formatTiming(variant) {
     .join(', ');
 }
 
-function getLeftHalfLitFraction(variant) {
+/** The column with the most lit pixels runs through the arrowhead. */
+function getArrowheadSide(variant) {
   const [bitmap] = decodeFrames(variant);
-  const leftHalf = cropBitmap(bitmap, {
-    x: 0,
-    y: 0,
-    width: bitmap.width / 2,
-    height: bitmap.height,
-  });
-  return countLitPixels(leftHalf) / countLitPixels(bitmap);
+  const { width, height } = bitmap;
+  const litCounts = Array.from({ length: width }, (_, x) =>
+    countLitPixels(cropBitmap(bitmap, { x, y: 0, width: 1, height })),
+  );
+  const arrowheadX = litCounts.indexOf(Math.max(...litCounts));
+  return arrowheadX < width / 2 ? 'left' : 'right';
 }
 
 describe('the bundled catalogue', () => {
@@ -128,9 +128,9 @@ describe('direction', () => {
   it.each(['arrow-left', 'merge-left', 'pass-left'])(
     'has the arrowhead of %s in the left half',
     id => {
-      const fractions = getVariants(id).map(getLeftHalfLitFraction);
+      const sides = getVariants(id).map(getArrowheadSide);
 
-      expect(Math.min(...fractions)).toBeGreaterThan(0.5);
+      expect(sides).toEqual(['left', 'left', 'left']);
     },
   );
 
