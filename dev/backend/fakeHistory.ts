@@ -85,18 +85,25 @@ export function createFakeHistory(): FakeHistory {
     newChange: NewChange,
     report: IncidentStatusRequest,
   ): Change {
-    const occurredAtMs = Date.now() - getReportAgeMs(report);
+    const recordedAtMs = Date.now();
+    const occurredAtMs = recordedAtMs - getReportAgeMs(report);
+    const appliedReports = getChanges().filter(
+      change =>
+        change.type === 'incidentStatus' &&
+        change.controllerId === newChange.controllerId &&
+        !change.isSuperseded,
+    );
+    const statusUserId = appliedReports.at(-1)?.userId;
     return appendChange({
       ...newChange,
       gpsPosition: report.gpsPosition ?? null,
       occurredAt: new Date(occurredAtMs).toISOString(),
-      isSuperseded: getChanges().some(
-        change =>
-          change.type === 'incidentStatus' &&
-          change.controllerId === newChange.controllerId &&
-          change.userId !== newChange.userId &&
-          Date.parse(change.occurredAt) > occurredAtMs,
-      ),
+      recordedAt: new Date(recordedAtMs).toISOString(),
+      isSuperseded:
+        statusUserId !== report.userId &&
+        appliedReports.some(
+          change => Date.parse(change.occurredAt) > occurredAtMs,
+        ),
     });
   }
 

@@ -26,7 +26,10 @@ export interface Tables {
     linked_plate: string | null;
     plate_without_hyphens: GeneratedAlways<string | null>;
     incident_status: Generated<IncidentStatus>;
-    report_count: Generated<number>;
+    /** The user who reported `incident_status`. */
+    status_user_id: string | null;
+    /** The latest `occurred_at` of any report. */
+    latest_report_at: Date | null;
   };
   changes: {
     row_id: GeneratedAlways<Int8>;

@@ -11,7 +11,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       plate_without_hyphens text unique
         generated always as (replace(linked_plate, '-', '')) stored,
       incident_status incident_status not null default 'none',
-      report_count integer not null default 0
+      status_user_id uuid references users,
+      latest_report_at timestamptz
     );
 
     create table changes (
@@ -28,7 +29,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       recorded_at timestamptz not null default statement_timestamp(),
       is_superseded boolean not null default false
     );
-    create index on changes (controller_id, occurred_at);
 
     create table unpublished_changes (
       change_row_id bigint primary key

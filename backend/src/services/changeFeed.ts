@@ -3,13 +3,12 @@ import { sql } from 'kysely';
 import { withAdvisoryLock } from '../database/advisoryLock';
 import type { Database } from '../database/schema';
 import { RefusalError } from '../utils/refusalError';
-import { CHANGE_COLUMNS } from './changes';
 
 export const START_CURSOR = '0';
 
 // `<position>.<nonce>`. A restore from a backup reuses positions; the nonce
 // tells the reader so, where a bare position would silently skip changes.
-const ENTRY_CURSOR = sql<string>`position || '.' || nonce`;
+export const ENTRY_CURSOR = sql<string>`position || '.' || nonce`;
 const ENTRY_CURSOR_PATTERN = /^(\d{1,18})\.[0-9a-f-]{36}$/;
 
 function createCursorError(): RefusalError {
@@ -81,7 +80,13 @@ export async function readChangeFeed(
     .selectFrom(pageQuery.as('page'))
     .innerJoin('changes', 'changes.row_id', 'page.change_row_id')
     .select([
-      ...CHANGE_COLUMNS,
+      'change_id as changeId',
+      'type',
+      'controller_id as controllerId',
+      'user_id as userId',
+      'incident_status as incidentStatus',
+      'linked_plate as linkedPlate',
+      'is_superseded as isSuperseded',
       'latitude',
       'longitude',
       'occurred_at',

@@ -4,16 +4,6 @@ import type { Database } from '../database/schema';
 import { RefusalError } from '../utils/refusalError';
 import { getController } from './controllers';
 
-export const CHANGE_COLUMNS = [
-  'change_id as changeId',
-  'type',
-  'controller_id as controllerId',
-  'user_id as userId',
-  'incident_status as incidentStatus',
-  'linked_plate as linkedPlate',
-  'is_superseded as isSuperseded',
-] as const;
-
 /** What a retry has in common with the first request. Its `sentAt` differs. */
 interface ChangeIdentity extends Pick<
   Change,
@@ -23,48 +13,45 @@ interface ChangeIdentity extends Pick<
   value: string;
 }
 
-function createConflictError(): RefusalError {
-  return new RefusalError(
-    'CHANGE_ID_CONFLICT',
-    'changeId is already recorded for a different change',
-  );
-}
-
-/** Returns the response to a retry, or undefined if `changeId` is not recorded. */
-export async function findRetryResponse(
+async function getRetryResponse(
   database: Database,
   identity: ChangeIdentity,
-): Promise<ChangeResponse | undefined> {
+): Promise<ChangeResponse> {
   const { changeId, type, controllerId, userId, value } = identity;
-  const change = await database
+  const { isSuperseded } = await database
     .selectFrom('changes')
-    .select(CHANGE_COLUMNS)
+    .select('is_superseded as isSuperseded')
     .where('change_id', '=', changeId)
-    .executeTakeFirst();
-  if (!change) {
-    return undefined;
-  }
-  const recordedValue =
-    type === 'plate' ? change.linkedPlate : change.incidentStatus;
-  if (
-    change.type !== type ||
-    change.controllerId !== controllerId ||
-    change.userId !== userId ||
-    recordedValue !== value
-  ) {
-    throw createConflictError();
-  }
+    .where('type', '=', type)
+    .where('controller_id', '=', controllerId)
+    .where('user_id', '=', userId)
+    .where(type === 'plate' ? 'linked_plate' : 'incident_status', '=', value)
+    .executeTakeFirstOrThrow(
+      () =>
+        new RefusalError(
+          'CHANGE_ID_CONFLICT',
+          `changeId ${changeId} is recorded for a different change`,
+        ),
+    );
   const controller = await getController(database, controllerId);
-  return { ...controller, changeId, isSuperseded: change.isSuperseded };
+  return { ...controller, changeId, isSuperseded };
 }
 
-/**
- * Retries of one change wait for the same lock, so only different changes with
- * one `changeId` can reach the unique constraint.
- */
-export function rethrowInsertError(error: unknown): never {
-  const isDuplicate =
-    error instanceof DatabaseError &&
-    error.constraint === 'changes_change_id_key';
-  throw isDuplicate ? createConflictError() : error;
+/** `insertChange` must be atomic: the unique constraint on `change_id` rolls a retry back. */
+export async function recordChangeOnce(
+  database: Database,
+  identity: ChangeIdentity,
+  insertChange: () => Promise<ChangeResponse>,
+): Promise<ChangeResponse> {
+  try {
+    return await insertChange();
+  } catch (error) {
+    if (
+      error instanceof DatabaseError &&
+      error.constraint === 'changes_change_id_key'
+    ) {
+      return getRetryResponse(database, identity);
+    }
+    throw error;
+  }
 }
