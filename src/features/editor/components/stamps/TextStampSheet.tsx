@@ -1,0 +1,119 @@
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../shared/components/AppText';
+import { Button } from '../../../../shared/components/Button';
+import { FormTextField } from '../../../../shared/components/FormTextField';
+import { LedDisplay } from '../../../../shared/components/LedDisplay';
+import { SegmentedControl } from '../../../../shared/components/SegmentedControl';
+import { Sheet } from '../../../../shared/components/Sheet';
+import { spacing } from '../../../../shared/constants/theme';
+import { encodeBitmap } from '../../../../shared/utils/bitmap';
+import { centreBitmap } from '../../../../shared/utils/bitmapTransforms';
+import { describeTextLayoutError } from '../../../../shared/utils/describeTextLayoutError';
+import { layOutText } from '../../../../shared/utils/text/textLayout';
+import { useConfirmedClose } from '../../../../store/useConfirmedClose';
+import { useEditorStore } from '../../hooks/useEditorStore';
+import { createStamp } from '../../utils/stamp';
+
+/** In dp. Beside the field, the preview stays visible above the keyboard. */
+const PREVIEW_SIZE = 120;
+
+const HEIGHT_NAMES = ['full', 'half', 'quarter'] as const;
+type HeightName = (typeof HEIGHT_NAMES)[number];
+const HEIGHT_RATIOS: Record<HeightName, number> = {
+  full: 1,
+  half: 1 / 2,
+  quarter: 1 / 4,
+};
+
+interface TextStampSheetProps {
+  onClose: () => void;
+}
+
+export function TextStampSheet({ onClose }: TextStampSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const size = useEditorStore(state => state.size);
+  const setStamp = useEditorStore(state => state.setStamp);
+  const [heightName, setHeightName] = useState<HeightName>('full');
+  const {
+    control,
+    handleSubmit,
+    formState: { isSubmitted },
+  } = useForm({ defaultValues: { text: '' } });
+  const text = useWatch({ control, name: 'text' });
+  const layout = layOutText(text, {
+    width: size.width,
+    height: size.height * HEIGHT_RATIOS[heightName],
+  });
+  const hasText = layout.result !== 'empty';
+  const confirmClose = useConfirmedClose(hasText, onClose);
+  const previewPixels =
+    layout.result === 'ok'
+      ? encodeBitmap(centreBitmap(layout.bitmap, size))
+      : null;
+  const errorMessage =
+    layout.result !== 'ok' && (hasText || isSubmitted)
+      ? describeTextLayoutError(t, layout)
+      : undefined;
+
+  const insertText = handleSubmit(() => {
+    if (layout.result === 'ok') {
+      setStamp(createStamp('text', layout.bitmap, size));
+      onClose();
+    }
+  });
+
+  return (
+    <Sheet
+      title={t('editor.text.title')}
+      onClose={confirmClose}
+      footer={
+        <Button
+          label={t('editor.text.insert')}
+          variant="primary"
+          onPress={insertText}
+        />
+      }
+    >
+      <View style={styles.inputRow}>
+        <View style={styles.field}>
+          <FormTextField
+            control={control}
+            name="text"
+            label={t('editor.text.label')}
+            errorMessage={errorMessage}
+            autoFocus
+            autoCapitalize="characters"
+            autoCorrect={false}
+            multiline
+          />
+        </View>
+        <LedDisplay
+          size={size}
+          pixels={previewPixels}
+          maxWidth={PREVIEW_SIZE}
+          maxHeight={PREVIEW_SIZE}
+        />
+      </View>
+      <View style={styles.heightField}>
+        <AppText variant="label">{t('editor.text.height')}</AppText>
+        <SegmentedControl
+          options={HEIGHT_NAMES.map(value => ({
+            value,
+            label: t(`editor.text.heights.${value}`),
+          }))}
+          value={heightName}
+          onChange={setHeightName}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  inputRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  field: { flex: 1 },
+  heightField: { gap: spacing.xs },
+});
