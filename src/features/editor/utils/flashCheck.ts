@@ -11,15 +11,18 @@ export const FLASH_SAFE_DURATION_MS = 250;
 const FLASH_TRANSITION_COUNT = 8;
 const WINDOW_MS = 1000;
 
-/** About the lit area of one bold word. Scrolling text stays well below it. */
+/** About the lit area of one bold word. */
 const MIN_FLASHING_AREA_RATIO = 0.05;
 
-/** Returns the indices of the frame at `firstIndex` and of those that start within `WINDOW_MS` of its end, looping. */
+/** One bit per pixel. Every supported width is a multiple of 16, so a word is 16 adjacent pixels of one row. */
+type PixelWords = Uint16Array;
+
+/** Returns the indices of the frames that start within `WINDOW_MS` of the one at `firstIndex`, looping. */
 function listWindowIndices(
   frames: readonly Frame[],
   firstIndex: number,
 ): number[] {
-  const frameIndices = [firstIndex];
+  const frameIndices: number[] = [];
   let elapsedMs = 0;
   while (elapsedMs <= WINDOW_MS) {
     const frameIndex = (firstIndex + frameIndices.length) % frames.length;
@@ -29,30 +32,40 @@ function listWindowIndices(
   return frameIndices;
 }
 
+/** Returns the pixels that change, except in words where some go on while others go off: that is motion, such as scrolling. */
+function findTransitions(
+  previousWords: PixelWords,
+  words: PixelWords,
+): PixelWords {
+  return words.map((word, wordIndex) => {
+    const risingBits = word & ~previousWords[wordIndex];
+    const fallingBits = ~word & previousWords[wordIndex];
+    const isMotion = risingBits !== 0 && fallingBits !== 0;
+    return isMotion ? 0 : risingBits | fallingBits;
+  });
+}
+
 /**
- * Counts the transitions of 32 pixels at a time in a bit-sliced 3-bit counter, which overflows at
+ * Counts the transitions of a whole word at a time in a bit-sliced 3-bit counter, which overflows at
  * `FLASH_TRANSITION_COUNT`. A counter per pixel would take 3 million steps for the largest animation.
  */
 function countFlashingPixels(
-  bitmapWords: Int32Array[],
+  windowTransitions: PixelWords[],
   size: DisplaySize,
 ): number {
   const flashingPixels = createBitmap(size);
-  const flashingWords = new Int32Array(flashingPixels.bytes.buffer);
+  const flashingWords = new Uint16Array(flashingPixels.bytes.buffer);
   for (let wordIndex = 0; wordIndex < flashingWords.length; wordIndex++) {
-    let previousWord = bitmapWords[0][wordIndex];
     let ones = 0;
     let twos = 0;
     let fours = 0;
     let overflow = 0;
-    for (let frameIndex = 1; frameIndex < bitmapWords.length; frameIndex++) {
-      const word = bitmapWords[frameIndex][wordIndex];
-      const transitions = word ^ previousWord;
-      overflow |= transitions & ones & twos & fours;
-      fours ^= transitions & ones & twos;
-      twos ^= transitions & ones;
-      ones ^= transitions;
-      previousWord = word;
+    for (const transitions of windowTransitions) {
+      const bits = transitions[wordIndex];
+      overflow |= bits & ones & twos & fours;
+      fours ^= bits & ones & twos;
+      twos ^= bits & ones;
+      ones ^= bits;
     }
     flashingWords[wordIndex] = overflow;
   }
@@ -64,19 +77,20 @@ export function hasRapidFlashing(sequence: FrameSequence): boolean {
   const { width, height, frames } = sequence;
   const fastWindows = frames
     .map((_, index) => listWindowIndices(frames, index))
-    .filter(frameIndices => frameIndices.length > FLASH_TRANSITION_COUNT);
+    .filter(frameIndices => frameIndices.length >= FLASH_TRANSITION_COUNT);
   if (fastWindows.length === 0) {
     return false;
   }
-  // Every supported display size is a multiple of 32 pixels.
-  const bitmapWords = frames.map(
-    ({ pixels }) => new Int32Array(decodeBase64(pixels).buffer),
+  const frameWords = frames.map(
+    ({ pixels }) => new Uint16Array(decodeBase64(pixels).buffer),
   );
+  const transitions = frameWords.map((words, index) => {
+    const previousIndex = (index + frames.length - 1) % frames.length;
+    return findTransitions(frameWords[previousIndex], words);
+  });
   const minPixelCount = width * height * MIN_FLASHING_AREA_RATIO;
-  return fastWindows
-    .map(frameIndices => frameIndices.map(index => bitmapWords[index]))
-    .some(
-      windowWords =>
-        countFlashingPixels(windowWords, sequence) >= minPixelCount,
-    );
+  return fastWindows.some(frameIndices => {
+    const windowTransitions = frameIndices.map(index => transitions[index]);
+    return countFlashingPixels(windowTransitions, sequence) >= minPixelCount;
+  });
 }
