@@ -1,9 +1,10 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../types/animation';
 import { splitGraphemes } from './graphemes';
 
-/** In UTF-16 code units. A grapheme can have any number of combining marks, so its count bounds nothing. */
-const MAX_NAME_CODE_UNITS = 8 * MAX_NAME_LENGTH;
+/** The controller protocol's limit in UTF-8. Only stacked accents or many compound emoji reach it. */
+const MAX_NAME_BYTE_LENGTH = 256;
 
 // Control and format characters, except the joiner and the tags, which emoji need.
 const INVISIBLE_PATTERN = /(?![\s\u200d\u{e0020}-\u{e007f}])[\p{Cc}\p{Cf}]/gu;
@@ -26,7 +27,10 @@ export function truncateName(name: string, reservedLength = 0): string {
     0,
     MAX_NAME_LENGTH - reservedLength,
   );
-  while (graphemes.join('').length > MAX_NAME_CODE_UNITS - reservedLength) {
+  while (
+    utf8ToBytes(graphemes.join('')).length >
+    MAX_NAME_BYTE_LENGTH - reservedLength
+  ) {
     graphemes.pop();
   }
   return graphemes.join('').trimEnd();

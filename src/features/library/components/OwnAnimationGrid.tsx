@@ -6,7 +6,6 @@ import { AnimationGrid } from '../../../shared/components/AnimationGrid';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ScreenContent } from '../../../shared/components/Screen';
-import { spacing } from '../../../shared/constants/theme';
 import { useAppStore } from '../../../store/useAppStore';
 import type { LibraryFilterState } from '../hooks/useLibraryFilter';
 import { applyFilter } from '../utils/libraryFilter';

@@ -6,7 +6,9 @@ import { getBitmapByteLength } from '../../utils/bitmap';
 import { summarizeContent } from '../../utils/contentSummary';
 import type { RecordStorage } from './recordStorage';
 
-const BYTES_PER_BASE64_CHARACTER = 3 / 4;
+function getBase64Length(byteLength: number): number {
+  return 4 * Math.ceil(byteLength / 3);
+}
 
 const animationSummarySchema = z
   .object({
@@ -15,15 +17,15 @@ const animationSummarySchema = z
     width: z.int(),
     height: z.int(),
     frameCount: z.int(),
-    thumbnailPixels: z.string().regex(/^[A-Za-z0-9+/]*$/),
+    thumbnailPixels: z.string().regex(/^[A-Za-z0-9+/]*={0,2}$/),
     isSystem: z.boolean(),
     updatedAt: timestampSchema,
   })
   .refine(
     summary =>
       isSupportedSize(summary) &&
-      summary.thumbnailPixels.length * BYTES_PER_BASE64_CHARACTER ===
-        getBitmapByteLength(summary),
+      summary.thumbnailPixels.length ===
+        getBase64Length(getBitmapByteLength(summary)),
     'thumbnailPixels is not a bitmap of a supported width and height',
   );
 export type AnimationSummary = z.infer<typeof animationSummarySchema>;
@@ -58,8 +60,12 @@ export function createAnimationRepository(
   const animationKeyPrefix = `animation/${ownerId}/`;
   const summaryKeyPrefix = `animationSummary/${ownerId}/`;
 
-  function readAnimation(id: string): Promise<Animation | null> {
-    return records.readRecord(animationKeyPrefix + id, animationSchema);
+  async function readAnimation(id: string): Promise<Animation | null> {
+    const animation = await records.readRecord(
+      animationKeyPrefix + id,
+      animationSchema,
+    );
+    return animation?.id === id ? animation : null;
   }
 
   async function rebuildSummary(
@@ -84,7 +90,7 @@ export function createAnimationRepository(
       return summary;
     }
     const animation = await readAnimation(id);
-    return animation?.id === id ? rebuildSummary(animation) : null;
+    return animation && rebuildSummary(animation);
   }
 
   return {
