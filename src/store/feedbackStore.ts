@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalizedText } from '../shared/types/language';
-import type { Alerts, Services } from '../shared/types/services';
+import type { Alerts, Confirmation, Services } from '../shared/types/services';
 
 /** A full disk fails every background write, and their toasts must not hide a command's. */
 const WRITE_ERROR_INTERVAL_MS = 60_000;
@@ -9,13 +9,6 @@ const WRITE_ERROR_INTERVAL_MS = 60_000;
 export interface Toast {
   tone: 'success' | 'warning' | 'error';
   text: string;
-}
-
-export interface Confirmation {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  isDestructive?: boolean;
 }
 
 export interface FeedbackState {
@@ -30,6 +23,7 @@ export interface FeedbackState {
   announceAlarm(getText: LocalizedText): void;
   /** The rejection handler for a storage write that no screen awaits. */
   showWriteError(error: unknown): void;
+  showUnreadableRecord(): void;
   showAlert: Alerts['showAlert'];
   /** Shows a native alert with Cancel, and resolves with whether the user confirmed. */
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
@@ -81,6 +75,11 @@ export function createFeedbackStore(
         errorReporter.reportError(error);
         get().showToast('error', () => t('storage.writeFailed'));
       }
+    },
+
+    showUnreadableRecord() {
+      errorReporter.reportError(new Error('A stored record is unreadable'));
+      get().showToast('warning', () => t('storage.unreadableRecord'));
     },
 
     showAlert: options => alerts.showAlert(options),

@@ -14,12 +14,16 @@ export type FrameDurationMs = z.infer<typeof frameDurationSchema>;
 const frameSchema = z.object({
   index: z.int(),
   durationMs: frameDurationSchema,
-  /** Base64 bitmap: 1 bit per pixel, row-major. No supported size needs padding. */
-  pixels: z.string().regex(/^[A-Za-z0-9+/]*$/),
+  /** Base64 bitmap: 1 bit per pixel, row-major. */
+  pixels: z.string().regex(/^[A-Za-z0-9+/]*={0,2}$/),
 });
 export type Frame = z.infer<typeof frameSchema>;
 
-const PIXELS_PER_BASE64_CHARACTER = 6;
+function getBase64BitCount(text: string): number {
+  const paddingLength =
+    Number(text.endsWith('=')) + Number(text.endsWith('=='));
+  return text.length * 6 - paddingLength * 8;
+}
 
 /** The frames for one display size. */
 export const frameSequenceSchema = z
@@ -36,8 +40,7 @@ export const frameSequenceSchema = z
   .refine(
     ({ width, height, frames }) =>
       frames.every(
-        ({ pixels }) =>
-          pixels.length * PIXELS_PER_BASE64_CHARACTER === width * height,
+        ({ pixels }) => getBase64BitCount(pixels) === width * height,
       ),
     'frame.pixels does not hold width × height bits',
   );

@@ -8,6 +8,7 @@ import type {
   SessionResponse,
   SignInRequest,
 } from '@wegbaken/contracts/api';
+import type { CommandOutcome } from './command';
 
 export type BackendOutcome<Body> =
   | { result: 'ok'; body: Body }
@@ -44,4 +45,20 @@ export interface BackendClient {
     controllerId: string,
     request: PlateRequest,
   ): Promise<BackendOutcome<ChangeResponse>>;
+}
+
+/** Converts to the three results of the command log. */
+export function toCommandOutcome(
+  outcome: BackendOutcome<unknown>,
+): CommandOutcome {
+  switch (outcome.result) {
+    case 'ok':
+      return { result: 'ok' };
+    case 'refused':
+      return outcome;
+    case 'unauthenticated':
+      return { result: 'refused', reasonCode: 'UNAUTHENTICATED' };
+    case 'unavailable':
+      return { result: 'timeout' };
+  }
 }

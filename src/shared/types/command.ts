@@ -34,6 +34,8 @@ const commandSchema = z.discriminatedUnion('type', [
 ]);
 export type Command = z.infer<typeof commandSchema>;
 
+export type CommandOrigin = 'manual' | 'preset';
+
 /** After `timeout` the command may or may not have run. */
 export type CommandOutcome =
   | { result: 'ok' }
@@ -44,6 +46,9 @@ export const commandLogEntrySchema = z
   .object({
     id: z.uuid(),
     controllerId: controllerIdSchema,
+    controllerName: z.string(),
+    /** Incident status and plate go to both recipients, each with its own entry. */
+    recipient: z.enum(['controller', 'backend']),
     sentAt: timestampSchema,
     result: z.enum(['pending', 'ok', 'refused', 'timeout']),
     /** The reason code of a refusal. */

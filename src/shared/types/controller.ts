@@ -1,5 +1,6 @@
 import { controllerIdSchema, timestampSchema } from '@wegbaken/contracts/api';
 import { z } from 'zod';
+import type { DisplaySize } from './displaySize';
 
 export const controllerSchema = z.object({
   /** The BLE device id. It differs per iPhone, so it serves only to connect. */
@@ -18,3 +19,10 @@ export type Controller = z.infer<typeof controllerSchema>;
 
 export type ConnectionState =
   'disconnected' | 'scanning' | 'connecting' | 'connected' | 'lost';
+
+export function getDisplaySize({
+  displayWidth,
+  displayHeight,
+}: Controller): DisplaySize {
+  return { width: displayWidth, height: displayHeight };
+}

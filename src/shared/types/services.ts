@@ -31,6 +31,14 @@ export interface AlertOptions<Value extends string> {
   buttons: AlertButton<Value>[];
 }
 
+/** An alert with Cancel and one other button. */
+export interface Confirmation {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
 export interface Alerts {
   /** Resolves with the value of the pressed button, or null when the alert is dismissed. */
   showAlert<Value extends string>(
@@ -39,6 +47,8 @@ export interface Alerts {
 }
 
 export type HapticKind = 'success' | 'error' | 'alarm';
+
+export type SystemSettingsPage = 'app' | 'bluetooth' | 'location';
 
 export interface Device {
   appVersion: string;
@@ -52,7 +62,7 @@ export interface Device {
   /** Speaks `text` when a screen reader is on. */
   announceText(text: string): void;
   setKeepAwake(isEnabled: boolean): void;
-  openSystemSettings(page: 'app' | 'bluetooth' | 'location'): Promise<void>;
+  openSystemSettings(page: SystemSettingsPage): Promise<void>;
 }
 
 export interface ErrorReporter {

@@ -51,3 +51,15 @@ export type StatusSnapshot = z.infer<typeof statusSnapshotSchema>;
 export function isMastMoving(mastState: MastState): boolean {
   return mastState === 'rising' || mastState === 'lowering';
 }
+
+/** Returns the reason code that forbids raising the mast, or null when it may be raised. */
+export function getRaiseRefusalCode({
+  mastState,
+  parkingBrake,
+}: Pick<StatusSnapshot, 'mastState' | 'parkingBrake'>):
+  'MAST_FAULT' | 'PARKING_BRAKE_OFF' | null {
+  if (mastState === 'fault') {
+    return 'MAST_FAULT';
+  }
+  return parkingBrake === false ? 'PARKING_BRAKE_OFF' : null;
+}

@@ -1,0 +1,177 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Command } from '../shared/types/command';
+import {
+  isStepFailed,
+  type PresetControl,
+  type PresetRun,
+  type PresetStep,
+  requiresDisplay,
+  type RunStep,
+  type StepOutcome,
+} from '../shared/types/preset';
+import type { CommandStore } from './commandStore';
+import type { ConnectionStore } from './connectionStore';
+import type { DisplayStore } from './displayStore';
+import type { IncidentStore } from './incidentStore';
+import { observeStore } from './observeStore';
+
+export interface PresetRunState {
+  /** The running or most recent preset on this vehicle. */
+  run: PresetRun | null;
+  /** Replaces the current run, whose remaining steps are dropped. */
+  startRun(presetName: string, steps: PresetStep[]): void;
+  retryFailedSteps(): void;
+  dismissRun(): void;
+}
+
+export type PresetRunStore = StoreApi<PresetRunState>;
+
+interface Dependencies {
+  connection: ConnectionStore;
+  command: CommandStore;
+  display: DisplayStore;
+  incident: IncidentStore;
+}
+
+function affectsControl(command: Command, control: PresetControl): boolean {
+  if (control === 'amber' || control === 'arrow') {
+    return command.type === 'signal' && command.payload[control] !== undefined;
+  }
+  return command.type === control;
+}
+
+export function createPresetRunStore({
+  connection,
+  command,
+  display,
+  incident,
+}: Dependencies): PresetRunStore {
+  const { sendCommand, manualCommand$ } = command.getState();
+
+  function getSteps(): RunStep[] {
+    return store.getState().run?.steps ?? [];
+  }
+
+  function setOutcome(
+    isAffected: (step: RunStep) => boolean,
+    outcome: StepOutcome,
+  ): void {
+    const { run } = store.getState();
+    if (run?.steps.some(isAffected)) {
+      store.setState({
+        run: {
+          ...run,
+          steps: run.steps.map(step =>
+            isAffected(step) ? { ...step, outcome } : step,
+          ),
+        },
+      });
+    }
+  }
+
+  async function executeStep(step: PresetStep): Promise<StepOutcome> {
+    const hasDisplayFailed = getSteps().some(
+      ({ control, outcome }) =>
+        control === 'display' && outcome.result !== 'ok',
+    );
+    if (requiresDisplay(step) && hasDisplayFailed) {
+      return { result: 'notRun', cause: 'displayFailed' };
+    }
+    switch (step.control) {
+      case 'amber':
+        return sendCommand(
+          { type: 'signal', payload: { amber: step.amber === 'on' } },
+          'preset',
+        );
+      case 'display':
+        if (step.content === 'unavailable') {
+          return { result: 'notRun', cause: 'contentUnavailable' };
+        }
+        return step.content === 'blank'
+          ? sendCommand(
+              { type: 'display', payload: { action: 'blank' } },
+              'preset',
+            )
+          : display.getState().sendContent(step.content, 'preset');
+      case 'arrow':
+        return sendCommand(
+          { type: 'signal', payload: { arrow: step.arrow } },
+          'preset',
+        );
+      case 'mast':
+        return sendCommand(
+          { type: 'mast', payload: { action: step.action } },
+          'preset',
+        );
+      case 'incident':
+        return incident
+          .getState()
+          .saveIncidentStatus(step.incidentStatus, 'preset');
+    }
+  }
+
+  /** Does nothing while a step is running. An overridden or replaced step no longer counts as running. */
+  async function runNextStep(): Promise<void> {
+    const nextStep = getSteps().find(
+      ({ outcome }) => outcome.result === 'waiting',
+    );
+    if (
+      nextStep === undefined ||
+      getSteps().some(({ outcome }) => outcome.result === 'running')
+    ) {
+      return;
+    }
+    // This object's identity ties the result below to this attempt at the step.
+    const runningOutcome: StepOutcome = { result: 'running' };
+    setOutcome(step => step === nextStep, runningOutcome);
+    const finalOutcome = await executeStep(nextStep);
+    setOutcome(step => step.outcome === runningOutcome, finalOutcome);
+    await runNextStep();
+  }
+
+  const store = createStore<PresetRunState>(set => ({
+    run: null,
+
+    startRun(presetName, steps) {
+      set({
+        run: {
+          presetName,
+          steps: steps.map(step => ({
+            ...step,
+            outcome: { result: 'waiting' },
+          })),
+        },
+      });
+      runNextStep();
+    },
+
+    retryFailedSteps() {
+      setOutcome(isStepFailed, { result: 'waiting' });
+      runNextStep();
+    },
+
+    dismissRun: () => set({ run: null }),
+  }));
+
+  manualCommand$.subscribe(manualCommand => {
+    setOutcome(
+      step =>
+        step.outcome.result !== 'ok' &&
+        affectsControl(manualCommand, step.control),
+      { result: 'overridden' },
+    );
+  });
+
+  observeStore(connection, state => state.client).subscribe(() => {
+    setOutcome(({ outcome }) => outcome.result === 'waiting', {
+      result: 'notRun',
+      cause: 'linkLost',
+    });
+  });
+
+  observeStore(connection, state => state.deviceId).subscribe(
+    store.getState().dismissRun,
+  );
+
+  return store;
+}
