@@ -1,0 +1,58 @@
+import { type ReactElement, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/components/AppText';
+import { HeaderBar } from '../../../shared/components/HeaderBar';
+import { Icon } from '../../../shared/components/Icon';
+import { HasOpenSheetContext } from '../../../shared/components/SheetProvider';
+import { PART_ICONS } from '../../../shared/constants/icons';
+import { colors } from '../../../shared/constants/theme';
+import { isMastMoving } from '../../../shared/types/status';
+import { describeMast } from '../../../shared/utils/describeStatus';
+import { useAppStore } from '../../../store/useAppStore';
+import { StopButton } from './StopButton';
+
+interface MovingMastBannerProps {
+  isControlFocused: boolean;
+}
+
+/** Offers Stop above everything else while the mast moves and Control's own Stop is hidden. */
+export function MovingMastBanner({
+  isControlFocused,
+}: MovingMastBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const hasOpenSheet = useContext(HasOpenSheetContext);
+  const isConnected = useAppStore(
+    'connection',
+    state => state.connectionState === 'connected',
+  );
+  const movingMast = useAppStore('status', ({ snapshot }) =>
+    snapshot !== null && isMastMoving(snapshot.mastState) ? snapshot : null,
+  );
+
+  if (
+    !isConnected ||
+    movingMast === null ||
+    (isControlFocused && !hasOpenSheet)
+  ) {
+    return null;
+  }
+
+  return (
+    <View style={styles.overlay}>
+      <HeaderBar backgroundColor={colors.warning}>
+        <Icon name={PART_ICONS.mast} color={colors.darkText} />
+        <AppText variant="heading" color={colors.darkText} style={styles.text}>
+          {t('mast.title')}: {describeMast(t, movingMast).toLowerCase()}
+        </AppText>
+        <StopButton style={styles.stopButton} />
+      </HeaderBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
+  text: { flex: 1 },
+  stopButton: { minWidth: 112 },
+});

@@ -1,0 +1,117 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/components/AppText';
+import { Button } from '../../../shared/components/Button';
+import { IconButton } from '../../../shared/components/IconButton';
+import { colors, spacing, touchTargets } from '../../../shared/constants/theme';
+import { isStepActive, isStepFailed } from '../../../shared/types/preset';
+import { createMastConfirmation } from '../../../shared/utils/describeCommand';
+import { useAppStore } from '../../../store/useAppStore';
+import { describeRunSteps } from '../utils/describePreset';
+import { StepBadge } from './StepBadge';
+
+/** How long a run without failures stays on screen. */
+const DISMISS_DELAY_MS = 10_000;
+
+interface PresetRunPanelProps {
+  isDisabled: boolean;
+}
+
+export function PresetRunPanel({
+  isDisabled,
+}: PresetRunPanelProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { run, retryFailedSteps, dismissRun } = useAppStore(
+    'presetRun',
+    state => state,
+  );
+  const requestConfirmation = useAppStore(
+    'feedback',
+    state => state.requestConfirmation,
+  );
+  const steps = run?.steps ?? [];
+  const failedSteps = steps.filter(isStepFailed);
+  const isRunning = steps.some(isStepActive);
+  const isComplete = run !== null && !isRunning && failedSteps.length === 0;
+
+  useEffect(() => {
+    if (isComplete) {
+      const timer = setTimeout(dismissRun, DISMISS_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [dismissRun, isComplete]);
+
+  /** The vehicle can have moved since Start, so a mast step asks again. */
+  async function confirmRetry(): Promise<void> {
+    const mastStep = failedSteps.find(step => step.control === 'mast');
+    if (
+      mastStep === undefined ||
+      (await requestConfirmation(createMastConfirmation(t, mastStep.action)))
+    ) {
+      retryFailedSteps();
+    }
+  }
+
+  if (run === null) {
+    return null;
+  }
+
+  return (
+    <View style={styles.panel}>
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <AppText variant="smallStrong" numberOfLines={1}>
+            {t('presets.runTitle', { name: run.presetName })}
+          </AppText>
+          <View style={styles.badges}>
+            {steps.map(step => (
+              <StepBadge key={step.control} step={step} />
+            ))}
+          </View>
+        </View>
+        {!isRunning && (
+          <IconButton
+            label={t('common.close')}
+            icon="close"
+            color={colors.secondaryText}
+            onPress={dismissRun}
+          />
+        )}
+      </View>
+      {failedSteps.length > 0 && (
+        <View style={styles.row}>
+          <AppText
+            variant="small"
+            color={colors.errorText}
+            style={styles.column}
+          >
+            {describeRunSteps(t, failedSteps).join('\n')}
+          </AppText>
+          <Button
+            label={t('presets.retry')}
+            variant="primary"
+            isDisabled={isDisabled || isRunning}
+            onPress={confirmRetry}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.raised,
+  },
+  row: {
+    minHeight: touchTargets.regular,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  column: { flex: 1 },
+  badges: { flexDirection: 'row', gap: spacing.lg, marginTop: 2 },
+});
