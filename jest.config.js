@@ -60,5 +60,12 @@ module.exports = {
       testMatch: ['<rootDir>/backend/__tests__/**/*.test.ts'],
       globalSetup: '<rootDir>/backend/__tests__/support/globalSetup.ts',
     },
+    {
+      ...commonOptions,
+      displayName: 'e2e',
+      testMatch: ['<rootDir>/__tests__/e2e/*.test.ts'],
+      globalSetup: '<rootDir>/__tests__/e2e/support/globalSetup.ts',
+      globalTeardown: '<rootDir>/__tests__/e2e/support/globalTeardown.ts',
+    },
   ],
 };

@@ -1,0 +1,14 @@
+import { findChromium } from '../../../dev/server/chromium';
+import { acquirePreview } from '../../../dev/server/previewProcess';
+
+export default async function startSharedPreview() {
+  try {
+    findChromium();
+  } catch (error) {
+    // Jest would print a thrown error with its stack.
+    console.error(error.message);
+    process.exit(1);
+  }
+  globalThis.sharedPreview = await acquirePreview();
+  process.env.PREVIEW_URL = globalThis.sharedPreview.url;
+}
