@@ -1,5 +1,9 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { Encoding, PROTOCOL_VERSION } from '@wegbaken/contracts/controller';
+import { randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import {
+  Encoding,
+  NONCE_LENGTH,
+  PROTOCOL_VERSION,
+} from '@wegbaken/contracts/controller';
 import { type BehaviorSubject, type Observable, Subject } from 'rxjs';
 import {
   computeContentHash,
@@ -48,6 +52,8 @@ export interface FakeControllerOptions {
   properties?: Partial<FirmwareProperties>;
   /** Another Ed25519 implementation, such as Node's much faster one for long test runs. */
   verifySignature?: SignatureVerifier;
+  /** Defaults to random bytes. */
+  createNonce?(): Uint8Array;
 }
 
 export interface FakeController {
@@ -114,6 +120,7 @@ export function createFakeController(
     vehicle,
     storage,
     verifier,
+    createNonce: options.createNonce ?? (() => randomBytes(NONCE_LENGTH)),
     getMode: () => mode,
     takeStatus(contentRequestId) {
       sequenceNumber += 1;

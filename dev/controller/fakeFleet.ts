@@ -35,7 +35,7 @@ const FLEET: FakeControllerOptions[] = [
 export function createFakeControllers(
   sharedOptions: Pick<
     FakeControllerOptions,
-    'trustedPublicKeys' | 'properties' | 'verifySignature'
+    'trustedPublicKeys' | 'properties' | 'verifySignature' | 'createNonce'
   > = {},
 ): FakeController[] {
   return FLEET.map(options =>

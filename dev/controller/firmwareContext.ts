@@ -25,6 +25,7 @@ export interface FirmwareContext {
   vehicle: FakeVehicle;
   storage: ContentStorage;
   verifier: GrantVerifier;
+  createNonce(): Uint8Array;
   getMode(): FakeControllerMode;
   /** Returns the current status with the next sequence number. */
   takeStatus(contentRequestId: number | null): Status;

@@ -1,9 +1,7 @@
 import { equalBytes } from '@noble/curves/utils.js';
-import { randomBytes } from '@noble/hashes/utils.js';
 import {
   type AccessGrant,
   getRequestSigningInput,
-  NONCE_LENGTH,
   type RequestBody,
   type RequestEnvelope,
   ResultCode,
@@ -29,8 +27,9 @@ export interface RequestAuthorizer {
 export function createRequestAuthorizer({
   properties: { serialNumber },
   verifier,
+  createNonce,
 }: FirmwareContext): RequestAuthorizer {
-  const nonce = randomBytes(NONCE_LENGTH);
+  const nonce = createNonce();
   let grant: AccessGrant | null = null;
   let lastRequestId = 0;
   let lastEnvelope: RequestEnvelope | null = null;

@@ -10,12 +10,26 @@ import type { PacketQueue } from './packetQueue';
 
 /** Written chunks wait in the phone's Bluetooth stack, where Stop cannot overtake them. */
 const MAX_WINDOW_CHUNK_COUNT = 12;
-const RETRANSMISSION_TIMEOUT_MS = 300;
+
+const INITIAL_RETRANSMISSION_TIMEOUT_MS = 400;
+const MIN_RETRANSMISSION_TIMEOUT_MS = 100;
+const MAX_RETRANSMISSION_TIMEOUT_MS = 1000;
 
 export interface ChunkTransfer {
   uploadId: number;
   payload: Uint8Array;
   progress$: Observable<UploadProgress>;
+}
+
+/** Connection intervals differ several times between phones, so no constant suits them all. */
+function getRetransmissionTimeoutMs(roundTripMs: number | null): number {
+  if (roundTripMs === null) {
+    return INITIAL_RETRANSMISSION_TIMEOUT_MS;
+  }
+  return Math.min(
+    Math.max(2 * roundTripMs, MIN_RETRANSMISSION_TIMEOUT_MS),
+    MAX_RETRANSMISSION_TIMEOUT_MS,
+  );
 }
 
 /**
@@ -33,6 +47,8 @@ export function sendChunks(
 
   return new Observable(subscriber => {
     const activity$ = new Subject<void>();
+    const startTimeMs = Date.now();
+    let firstRoundTripMs: number | null = null;
     let windowLength = fullWindowLength;
     let acknowledgedLength = 0;
     let writtenLength = 0;
@@ -79,6 +95,7 @@ export function sendChunks(
       ) {
         return;
       }
+      firstRoundTripMs ??= Date.now() - startTimeMs;
       const hasAdvanced = receivedLength > acknowledgedLength;
       acknowledgedLength = receivedLength;
       nextOffset = hasGap
@@ -102,7 +119,9 @@ export function sendChunks(
     subscriber.add(progress$.subscribe(handleProgress));
     subscriber.add(
       activity$
-        .pipe(switchMap(() => timer(RETRANSMISSION_TIMEOUT_MS)))
+        .pipe(
+          switchMap(() => timer(getRetransmissionTimeoutMs(firstRoundTripMs))),
+        )
         .subscribe(retransmitChunks),
     );
     fillWindow();

@@ -14,13 +14,18 @@ function createClient(
   handshake: HandshakeResult,
 ): ControllerClient {
   const { info } = handshake;
+  const { waitUntilIdle, ...commandMethods } = createCommandSender(
+    channel,
+    queue,
+    handshake,
+  );
   return {
     info,
     status$: channel.status$.pipe(
       map(status => ({ ...status, controllerId: info.serialNumber })),
     ),
-    ...createCommandSender(channel, queue, handshake),
-    ...createDownloader(channel, handshake),
+    ...commandMethods,
+    ...createDownloader(channel, handshake, waitUntilIdle),
   };
 }
 

@@ -25,6 +25,7 @@ type DownloadRequestType = 'getContent' | 'getCatalogue';
 export function createDownloader(
   channel: RequestChannel,
   { info, uploadParameters }: HandshakeResult,
+  waitUntilIdle: () => Promise<void>,
 ): Pick<ControllerClient, 'readContent' | 'readCatalogue'> {
   const pageLength = Math.min(
     DATA_PACKETS_PER_PAGE * uploadParameters.maxPacketLength,
@@ -35,6 +36,8 @@ export function createDownloader(
     requestType: DownloadRequestType,
     offset: number,
   ): Promise<Page | null> {
+    // A page would delay acknowledgements and upload progress, which share its characteristic.
+    await waitUntilIdle();
     const { outcome, response } = await channel.sendRequest({
       $case: requestType,
       value: { offset, maxLength: pageLength },

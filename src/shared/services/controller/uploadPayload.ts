@@ -4,7 +4,7 @@ import { deflateSync } from 'fflate';
 import {
   type DisplayContent,
   type Frame,
-  frameSequenceSchema,
+  frameDurationSchema,
   MAX_FRAME_COUNT,
 } from '../../types/animation';
 import type { PreparedUpload } from '../../types/controllerClient';
@@ -39,36 +39,41 @@ export function encodeUploadPayload(frames: Frame[]): Uint8Array {
   );
 }
 
+function decodeFrame(bytes: Uint8Array, expectedIndex: number): Frame | null {
+  const view = createView(bytes);
+  const index = view.getUint16(0, true);
+  const durationMs = frameDurationSchema.safeParse(
+    view.getUint16(2, true),
+  ).data;
+  if (index !== expectedIndex || durationMs === undefined) {
+    return null;
+  }
+  const pixels = encodeBase64(bytes.subarray(FRAME_HEADER_LENGTH));
+  return { index, durationMs, pixels };
+}
+
 /** Returns null unless `payload` holds 1 to 60 valid frames of `size`. */
 export function decodeUploadPayload(
   payload: Uint8Array,
   size: DisplaySize,
 ): Frame[] | null {
   const frameLength = getFrameLength(size);
+  const frameCount = payload.length / frameLength;
   if (
     !isSupportedSize(size) ||
-    payload.length > getMaxPayloadLength(size) ||
-    payload.length % frameLength !== 0
+    !Number.isInteger(frameCount) ||
+    frameCount < 1 ||
+    frameCount > MAX_FRAME_COUNT
   ) {
     return null;
   }
-  const view = createView(payload);
-  const frames = Array.from(
-    { length: payload.length / frameLength },
-    (_, index) => {
-      const offset = index * frameLength;
-      return {
-        index: view.getUint16(offset, true),
-        durationMs: view.getUint16(offset + 2, true),
-        pixels: encodeBase64(
-          payload.subarray(offset + FRAME_HEADER_LENGTH, offset + frameLength),
-        ),
-      };
-    },
+  const frames = Array.from({ length: frameCount }, (_, index) =>
+    decodeFrame(
+      payload.subarray(index * frameLength, (index + 1) * frameLength),
+      index,
+    ),
   );
-  return (
-    frameSequenceSchema.safeParse({ ...size, frames }).data?.frames ?? null
-  );
+  return frames.every(frame => frame !== null) ? frames : null;
 }
 
 /** Returns the `contentHash` that a controller reports while it shows `frames`. */

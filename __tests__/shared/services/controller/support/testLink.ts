@@ -1,0 +1,123 @@
+import {
+  createReassembler,
+  fragmentMessage,
+  Request,
+  RequestEnvelope,
+  Response,
+} from '@wegbaken/contracts/controller';
+import { map, merge, Subject } from 'rxjs';
+import { createDevCredentials } from '../../../../../dev/controller/devCredentials';
+import { createFakeControllers } from '../../../../../dev/controller/fakeFleet';
+import { createFakeTransport } from '../../../../../dev/controller/fakeTransport';
+import { connectController } from '../../../../../src/shared/services/controller/connectController';
+import { prepareUpload } from '../../../../../src/shared/services/controller/uploadPayload';
+
+export function advanceTime(durationMs = 0) {
+  return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Returns an object whose `value` is 'pending' until `promise` resolves. */
+export function trackPromise(promise) {
+  const tracker = { value: 'pending' };
+  promise.then(value => {
+    tracker.value = value;
+  });
+  return tracker;
+}
+
+/** Returns an injector that applies `fault` to the packets of `characteristic` whose index `isSelected` accepts. */
+export function createInjector(characteristic, fault, isSelected = () => true) {
+  let packetCount = 0;
+  return packet =>
+    packet.characteristic === characteristic && isSelected(packetCount++)
+      ? fault
+      : null;
+}
+
+export function stallFirstWrite(durationMs) {
+  return createInjector(
+    'request',
+    { type: 'stall', durationMs },
+    index => index === 0,
+  );
+}
+
+export function dropChunksFrom(firstIndex) {
+  return createInjector(
+    'upload',
+    { type: 'drop' },
+    index => index >= firstIndex,
+  );
+}
+
+/** Connects the real client to a fake controller, and records what passes between them. */
+export async function connectClient({
+  controller = createFakeControllers()[0],
+  credentials = createDevCredentials(),
+  mtu = 185,
+  injector = () => null,
+} = {}) {
+  const transport = createFakeTransport([controller], { mtu });
+  const injectedPackets$ = new Subject();
+  const link = {
+    controller,
+    transport,
+    client: null,
+    error: null,
+    packets: [],
+    statuses: [],
+    setInjector(injectFault = () => null) {
+      transport.setFaultInjector(packet => {
+        link.packets.push(packet);
+        return injectFault(packet);
+      });
+    },
+    getPackets: characteristic =>
+      link.packets
+        .filter(packet => packet.characteristic === characteristic)
+        .map(({ bytes }) => bytes),
+    /** Returns the complete requests written after the handshake. */
+    getRequests: () =>
+      link
+        .getPackets('request')
+        .map(createReassembler().addPacket)
+        .filter(message => message !== null)
+        .map(message => Request.decode(RequestEnvelope.decode(message).request))
+        .filter(({ requestId }) => requestId > 2),
+    getRequestTypes: () => link.getRequests().map(({ body }) => body.$case),
+    injectMessage: message =>
+      fragmentMessage(message, 20).forEach(packet =>
+        injectedPackets$.next(packet),
+      ),
+    injectResponse: response =>
+      link.injectMessage(
+        Response.encode({ requestId: 0, result: 0, ...response }).finish(),
+      ),
+    showContent: (content, onProgress = () => {}) =>
+      link.client.showContent(prepareUpload(content), onProgress),
+  };
+  const connect = deviceId =>
+    transport.connect(deviceId).pipe(
+      map(connection => ({
+        ...connection,
+        notifications$: merge(connection.notifications$, injectedPackets$),
+      })),
+    );
+
+  link.setInjector(injector);
+  link.subscription = connectController(
+    { connect },
+    controller.deviceId,
+    credentials,
+  ).subscribe({
+    next(client) {
+      link.client = client;
+      client.status$.subscribe(status => link.statuses.push(status));
+    },
+    error(error) {
+      link.error = error;
+    },
+  });
+  await advanceTime();
+  return link;
+}
