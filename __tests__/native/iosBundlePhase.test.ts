@@ -36,7 +36,7 @@ it('bundles index.js in Release, whatever ENTRY_FILE and DEBUG_ENTRY_MODULE are'
 });
 
 it('bundles DEBUG_ENTRY_MODULE in Debug', () => {
-  const result = runBundlePhase('Debug', 'http://localhost:8090');
+  const result = runBundlePhase('Debug', 'http://localhost:8080');
 
   expect(result).toMatchObject({ status: 0, stdout: 'dev/index.js' });
 });

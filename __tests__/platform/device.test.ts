@@ -85,7 +85,7 @@ it.each([
 });
 
 describeOnPlatform('android', () => {
-  it('vibrates three times for an alarm', () => {
+  it('vibrates for 3 × 600 ms for an alarm', () => {
     createDevice().triggerHaptic('alarm');
 
     expect(Vibration.vibrate).toHaveBeenCalledWith([
@@ -110,7 +110,7 @@ describeOnPlatform('android', () => {
 });
 
 describeOnPlatform('ios', () => {
-  it('vibrates three times for an alarm', () => {
+  it('vibrates three times, 800 ms apart, for an alarm', () => {
     createDevice().triggerHaptic('alarm');
 
     expect(Vibration.vibrate).toHaveBeenCalledWith([0, 800, 800]);

@@ -100,6 +100,20 @@ it.each([
   },
 );
 
+it('sends the debug id that selects the source map', async () => {
+  const debugId = 'b792ab92-90d1-488b-8431-398b20d8344f';
+  const error = new Error();
+  error.stack = 'Error\n    at global (address at main.jsbundle:1:1)';
+  // Sentry's Metro plugin sets this global at the start of the bundle.
+  globalThis._sentryDebugIds = { [error.stack]: debugId };
+
+  setUpReporter().reportError(error);
+
+  expect((await readSentEvent()).debug_meta.images).toEqual([
+    { type: 'sourcemap', code_file: 'app:///main.jsbundle', debug_id: debugId },
+  ]);
+});
+
 it('sends the operating system', async () => {
   setUpReporter().reportError(new Error());
 

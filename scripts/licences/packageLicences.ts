@@ -9,7 +9,7 @@ const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const COPYRIGHT_HOLDERS: Partial<Record<string, string>> = {
   '@bufbuild': 'Buf Technologies, Inc. and Google Inc.',
   '@react-native': 'Meta Platforms, Inc. and affiliates',
-  '@react-native-async-storage': 'Facebook, Inc.',
+  '@react-native-async-storage': 'Facebook, Inc. and its affiliates',
   'fast-base64-decode': 'Linus Unnebäck',
   'metro-runtime': 'Meta Platforms, Inc. and affiliates',
 };
