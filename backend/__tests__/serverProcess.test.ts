@@ -132,6 +132,19 @@ it('logs refusals and failures without a secret', async () => {
   );
 });
 
+it('warns about a proxy that is not in TRUSTED_PROXIES', async () => {
+  const server = await startServerProcess(backend.databaseUrl);
+
+  await sendRequest(server.url, 'POST /api/sessions', {
+    json: INSPECTOR_ACCOUNT,
+    headers: { 'X-Forwarded-For': '192.0.2.1' },
+  });
+
+  expect((await server.stop()).stdout).toContain(
+    '127.0.0.1 is not in TRUSTED_PROXIES',
+  );
+});
+
 it('exits with one line that names an invalid variable', async () => {
   const { exitResult } = spawnEntryPoint('server.ts', [], {
     ...getDevEnvironment(backend.databaseUrl),

@@ -101,9 +101,11 @@ export const sessionResponseSchema = z.object({
 });
 export type SessionResponse = z.infer<typeof sessionResponseSchema>;
 
-/** `publicKey` is the phone's 32-byte Ed25519 public key. */
 export const accessGrantRequestSchema = z.object({
-  publicKey: z.base64().regex(/^[^=]{43}=$/),
+  publicKey: z
+    .base64()
+    .regex(/^[^=]{43}=$/, 'must encode 32 bytes')
+    .describe("The phone's 32-byte Ed25519 public key."),
 });
 export type AccessGrantRequest = z.infer<typeof accessGrantRequestSchema>;
 
@@ -143,7 +145,9 @@ export function getReportAgeMs(report: IncidentStatusRequest): number {
 export const plateRequestSchema = z.object({
   changeId: lowerCaseUuidSchema,
   userId: lowerCaseUuidSchema,
-  linkedPlate: plateSchema,
+  linkedPlate: plateSchema.describe(
+    'Six letters or digits, optionally separated by hyphens or spaces.',
+  ),
 });
 export type PlateRequest = z.infer<typeof plateRequestSchema>;
 

@@ -37,7 +37,7 @@ async function acquireConnection(pool: Pool): Promise<PostgresPoolClient> {
     values: unknown[],
   ): Promise<QueryResult> {
     if (outageError) {
-      // Spares the ROLLBACK that follows a failure a second timeout.
+      // Otherwise the ROLLBACK after a timeout would wait for a second timeout.
       throwDatabaseUnavailable(outageError);
     }
     try {
@@ -52,7 +52,7 @@ async function acquireConnection(pool: Pool): Promise<PostgresPoolClient> {
   }
 
   return {
-    // The other overload of `query` takes a cursor, which the dialect has none of.
+    // The other overload of `query` is for streaming, which is not configured.
     query: runQuery as PostgresPoolClient['query'] & typeof runQuery,
     release: () => client.release(outageError !== undefined),
   };

@@ -14,7 +14,7 @@ async function parseJsonBody(
       ? undefined
       : JSON.parse(UTF8_DECODER.decode(body));
   } catch (cause) {
-    // The cause's message quotes the body, which can hold a password.
+    // The cause quotes the body, which can hold a password, so it is neither sent nor logged.
     throw new RefusalError(
       'INVALID_REQUEST',
       'The body must be valid JSON in UTF-8',

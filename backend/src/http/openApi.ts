@@ -29,6 +29,19 @@ export function describeRefusals(...routeReasonCodes: ApiReasonCode[]): object {
   );
 }
 
+/**
+ * A `JSON.stringify` replacer. It omits zod's long patterns for standard formats,
+ * and `additionalProperties: false`, because an upgrade may add response fields.
+ */
+function omitGeneratedKeywords(
+  this: object,
+  key: string,
+  value: unknown,
+): unknown {
+  const isFormatPattern = key === 'pattern' && 'format' in this;
+  return isFormatPattern || key === 'additionalProperties' ? undefined : value;
+}
+
 export function registerOpenApi(app: FastifyInstance): void {
   app.register(swagger, {
     openapi: {
@@ -56,5 +69,9 @@ export function registerOpenApi(app: FastifyInstance): void {
     },
     transform: jsonSchemaTransform,
   });
-  app.get('/api/openapi.json', async () => app.swagger());
+  app.get('/api/openapi.json', (_request, reply) =>
+    reply
+      .type('application/json')
+      .send(JSON.stringify(app.swagger(), omitGeneratedKeywords, 2)),
+  );
 }

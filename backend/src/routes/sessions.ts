@@ -14,10 +14,8 @@ import {
 import type { RoutePlugin } from './routePlugin';
 
 async function warnAboutUntrustedProxy(request: FastifyRequest): Promise<void> {
-  if (
-    request.headers['x-forwarded-for'] &&
-    request.ip === request.socket.remoteAddress
-  ) {
+  // `ips` holds the socket's address, then those that trusted proxies forwarded.
+  if (request.headers['x-forwarded-for'] && request.ips?.length === 1) {
     request.log.warn(
       `X-Forwarded-For is ignored because ${request.ip} is not in TRUSTED_PROXIES`,
     );

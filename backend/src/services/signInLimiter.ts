@@ -15,9 +15,9 @@ const ACCOUNT_AND_NETWORK_LIMIT = {
 };
 const NETWORK_LIMIT = { keyPrefix: 'network', points: 100, duration: 60 };
 
-// Each Argon2 hash occupies a core, and the other routes need the rest. A
-// queued attempt holds no database connection.
-const QUEUE_OPTIONS = { concurrency: 2, waitTimeoutMs: 5_000 };
+// A burst waits here, not ahead of reports in the connection pool or the thread
+// pool. `concurrency` is below `points`, because a running attempt counts as failed.
+const QUEUE_OPTIONS = { concurrency: 8, waitTimeoutMs: 7_000 };
 
 interface SignInAttempt {
   email: string;
