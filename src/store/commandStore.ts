@@ -62,18 +62,24 @@ export function createCommandStore({
 }: Dependencies): CommandStore {
   const manualCommand$ = new Subject<Command>();
 
-  function presentOutcome(command: Command, outcome: CommandOutcome): void {
+  function presentOutcome(
+    command: Command,
+    origin: CommandOrigin,
+    outcome: CommandOutcome,
+  ): void {
+    const { announceFailure, announceSuccess, showToast } = feedback.getState();
+    if (outcome.result === 'refused' && outcome.reasonCode === 'CANCELLED') {
+      return;
+    }
     if (outcome.result === 'ok') {
-      feedback
-        .getState()
-        .announceSuccess(t =>
-          t('commands.confirmed', { command: describeCommand(t, command) }),
-        );
-    } else if (
-      outcome.result === 'timeout' ||
-      outcome.reasonCode !== 'CANCELLED'
-    ) {
-      feedback.getState().showToast('error', t => describeFailure(t, outcome));
+      announceSuccess(t =>
+        t('commands.confirmed', { command: describeCommand(t, command) }),
+      );
+    } else if (outcome.result === 'refused' && origin === 'preset') {
+      // The preset's panel shows the reason, and a toast would cover its Retry button.
+      announceFailure(t => describeFailure(t, outcome));
+    } else {
+      showToast('error', t => describeFailure(t, outcome));
     }
   }
 
@@ -124,7 +130,7 @@ export function createCommandStore({
         ),
       });
       commandLog.getState().recordOutcome(entryId, outcome);
-      presentOutcome(command, outcome);
+      presentOutcome(command, origin, outcome);
       return outcome;
     }
 

@@ -55,7 +55,7 @@ export const touchTargets = { regular: 48, vehicleControl: 52 } as const;
 
 /** Both exclude the safe area inset. */
 export const HEADER_HEIGHT = 60;
-export const TAB_BAR_HEIGHT = 56;
+export const TAB_BAR_HEIGHT = 52;
 
 export const PRESSED_OPACITY = 0.7;
 

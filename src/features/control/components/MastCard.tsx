@@ -94,7 +94,7 @@ export function MastCard({ isDisabled }: MastCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 78,
+    minHeight: 70,
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: spacing.lg,

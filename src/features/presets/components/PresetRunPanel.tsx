@@ -70,6 +70,15 @@ export function PresetRunPanel({
             ))}
           </View>
         </View>
+        {!isRunning && !isComplete && (
+          <IconButton
+            label={t('presets.retry')}
+            icon="refresh"
+            isDisabled={isDisabled}
+            onPress={confirmRetry}
+            style={styles.retryButton}
+          />
+        )}
         {!isRunning && (
           <IconButton
             label={t('common.close')}
@@ -80,21 +89,9 @@ export function PresetRunPanel({
         )}
       </View>
       {failedSteps.length > 0 && (
-        <View style={styles.row}>
-          <AppText
-            variant="small"
-            color={colors.errorText}
-            style={styles.column}
-          >
-            {describeRunSteps(t, failedSteps).join('\n')}
-          </AppText>
-          <Button
-            label={t('presets.retry')}
-            variant="primary"
-            isDisabled={isDisabled || isRunning}
-            onPress={confirmRetry}
-          />
-        </View>
+        <AppText variant="small" color={colors.errorText}>
+          {describeRunSteps(t, failedSteps).join('\n')}
+        </AppText>
       )}
     </View>
   );
@@ -102,16 +99,16 @@ export function PresetRunPanel({
 
 const styles = StyleSheet.create({
   panel: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
+    paddingLeft: spacing.lg,
     backgroundColor: colors.raised,
   },
   row: {
     minHeight: touchTargets.regular,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
   },
+  retryButton: { backgroundColor: colors.accentFill },
   column: { flex: 1 },
-  badges: { flexDirection: 'row', gap: spacing.lg, marginTop: 2 },
+  badges: { flexDirection: 'row', gap: spacing.md, marginTop: 2 },
 });
