@@ -16,8 +16,7 @@ import { useAppStore } from '../../../store/useAppStore';
 import { useEditorStore } from '../hooks/useEditorStore';
 
 interface DuplicateNameSheetProps {
-  /** Called once the animation has a free name. */
-  onRename: () => void;
+  onRename: (name: string) => void;
 }
 
 /** A draft's name is not reserved, so another animation can have taken it by the time it is saved. */
@@ -27,7 +26,6 @@ export function DuplicateNameSheet({
   const { t } = useTranslation();
   const summaries = useAppStore('library', state => state.summaries);
   const name = useEditorStore(state => state.name);
-  const setName = useEditorStore(state => state.setName);
   const setSaveState = useEditorStore(state => state.setSaveState);
   const takenNames = (summaries ?? []).map(summary => summary.name);
   const nameSchema = createNameSchema(takenNames, {
@@ -40,10 +38,7 @@ export function DuplicateNameSheet({
     resolver: zodResolver(z.object({ name: nameSchema })),
   });
 
-  const submitName = handleSubmit(values => {
-    setName(values.name);
-    onRename();
-  });
+  const submitName = handleSubmit(values => onRename(values.name));
 
   return (
     <Sheet

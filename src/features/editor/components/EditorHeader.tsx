@@ -28,7 +28,7 @@ export function EditorHeader({ onBack }: EditorHeaderProps): ReactElement {
   const canRedo = useEditorStore(state => state.history.redoStack.length > 0);
   const undoEdit = useEditorStore(state => state.undoEdit);
   const redoEdit = useEditorStore(state => state.redoEdit);
-  const saveAndExit = useEditorExit();
+  const { saveAndExit, renameAndExit } = useEditorExit();
   const isSaving = saveState === 'saving';
 
   return (
@@ -62,7 +62,7 @@ export function EditorHeader({ onBack }: EditorHeaderProps): ReactElement {
         />
       </View>
       {saveState === 'duplicateName' && (
-        <DuplicateNameSheet onRename={saveAndExit} />
+        <DuplicateNameSheet onRename={renameAndExit} />
       )}
     </ScreenHeader>
   );

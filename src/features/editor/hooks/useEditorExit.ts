@@ -8,15 +8,21 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStores } from '../../../store/useAppStore';
 import { selectHasUnsavedChanges } from '../store/editorSelectors';
-import { saveEditorContent } from '../store/saveFlow';
+import { saveEditorContent, writeEditorContent } from '../store/saveFlow';
 import { useEditor, useEditorStore } from './useEditorStore';
 
 export const OPEN_LIBRARY_ACTION = StackActions.popTo('Tabs', {
   screen: 'Library',
 });
 
-/** Asks Discard or Save on every way back, and returns the Save action. */
-export function useEditorExit(): () => Promise<void> {
+interface SaveActions {
+  saveAndExit(): Promise<void>;
+  /** Completes a save that was refused for a duplicate name. */
+  renameAndExit(name: string): Promise<void>;
+}
+
+/** Asks Discard or Save on every way back. A successful save opens Library. */
+export function useEditorExit(): SaveActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stores = useStores();
@@ -26,6 +32,13 @@ export function useEditorExit(): () => Promise<void> {
 
   async function saveAndExit(): Promise<void> {
     if (await saveEditorContent(editor, stores, t)) {
+      setExitAction(OPEN_LIBRARY_ACTION);
+    }
+  }
+
+  async function renameAndExit(name: string): Promise<void> {
+    editor.getState().setName(name);
+    if (await writeEditorContent(editor, stores)) {
       setExitAction(OPEN_LIBRARY_ACTION);
     }
   }
@@ -63,5 +76,5 @@ export function useEditorExit(): () => Promise<void> {
     }
   }, [exitAction, navigation]);
 
-  return saveAndExit;
+  return { saveAndExit, renameAndExit };
 }

@@ -146,7 +146,8 @@ export function createEditorStore({
       },
 
       setName: name => set({ name }),
-      setSaveState: saveState => set({ saveState }),
+      setSaveState: saveState =>
+        set({ saveState, stroke: null, isPlaying: false }),
       setStroke: stroke => set({ stroke }),
       setStamp: nextStamp =>
         set({ stamp: nextStamp, draggedStamp: null, isPlaying: false }),

@@ -5,7 +5,7 @@ import { applyMinDuration } from '../utils/timeline';
 import { selectContent, selectFrameIndex } from './editorSelectors';
 import type { EditorStore } from './editorStore';
 
-type Dependencies = Pick<Stores, 'draft' | 'feedback' | 'library'>;
+type Dependencies = Pick<Stores, 'draft' | 'feedback' | 'library' | 'session'>;
 
 /** Asks what to do with a stamp that is not applied yet. Resolves with whether to continue saving. */
 async function resolvePendingStamp(
@@ -62,14 +62,39 @@ async function resolveRapidFlashing(
   return answer === 'slowDown' || answer === 'keep';
 }
 
-/** Asks the author any open question, saves to the library and shows the outcome. Resolves with whether it saved. */
+/** Writes to the library without a question, and shows the outcome. Resolves with whether it saved. */
+export async function writeEditorContent(
+  editor: EditorStore,
+  { draft, feedback, library, session }: Dependencies,
+): Promise<boolean> {
+  // A native alert outlives an expired session. The draft keeps the work for the next sign-in.
+  if (session.getState().session === null) {
+    return false;
+  }
+  const { setSaveState } = editor.getState();
+  const { announceSuccess, showToast } = feedback.getState();
+  const content = selectContent(editor.getState());
+  setSaveState('saving');
+  const outcome = await library.getState().saveAnimation(content);
+  if (outcome === 'saved') {
+    await draft.getState().removeDraft(content.id);
+    announceSuccess(t => t('editor.save.saved', { name: content.name }));
+  } else if (outcome === 'duplicateName') {
+    setSaveState('duplicateName');
+  } else {
+    setSaveState('idle');
+    showToast('error', t => t(`editor.save.${outcome}`));
+  }
+  return outcome === 'saved';
+}
+
+/** Asks the author any open question, then writes. Resolves with whether it saved. */
 export async function saveEditorContent(
   editor: EditorStore,
   stores: Dependencies,
   t: TFunction,
 ): Promise<boolean> {
   const { setSaveState } = editor.getState();
-  const { showToast } = stores.feedback.getState();
   setSaveState('saving');
   const isConfirmed =
     (await resolvePendingStamp(editor, stores, t)) &&
@@ -78,17 +103,5 @@ export async function saveEditorContent(
     setSaveState('idle');
     return false;
   }
-
-  const content = selectContent(editor.getState());
-  const outcome = await stores.library.getState().saveAnimation(content);
-  if (outcome === 'saved') {
-    await stores.draft.getState().removeDraft(content.id);
-    showToast('success', () => t('editor.save.saved', { name: content.name }));
-  } else if (outcome === 'duplicateName') {
-    setSaveState('duplicateName');
-  } else {
-    setSaveState('idle');
-    showToast('error', () => t(`editor.save.${outcome}`));
-  }
-  return outcome === 'saved';
+  return writeEditorContent(editor, stores);
 }

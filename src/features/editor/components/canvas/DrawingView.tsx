@@ -13,6 +13,7 @@ import {
 import { MIN_ZOOM, type Viewport } from '../../utils/viewport';
 import { BitmapPath } from './BitmapPath';
 import { CanvasBadge } from './CanvasBadge';
+import { SymmetryAxes } from './SymmetryAxes';
 import { ViewportSvg } from './ViewportSvg';
 
 const ONION_SKIN_OPACITY = 0.3;
@@ -58,6 +59,7 @@ export function DrawingView({ viewport }: DrawingViewProps): ReactElement {
               />
             )}
         </LedMatrix>
+        <SymmetryAxes />
         {stamp !== null && (
           <G fill="none" transform={`translate(${stamp.x} ${stamp.y})`}>
             <Rect

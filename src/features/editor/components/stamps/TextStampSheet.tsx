@@ -20,12 +20,23 @@ import { createStamp } from '../../utils/stamp';
 /** In dp. Beside the field, the preview stays visible above the keyboard. */
 const PREVIEW_SIZE = 120;
 
-const HEIGHT_NAMES = ['full', 'half', 'quarter'] as const;
-type HeightName = (typeof HEIGHT_NAMES)[number];
-const HEIGHT_RATIOS: Record<HeightName, number> = {
-  full: 1,
-  half: 1 / 2,
-  quarter: 1 / 4,
+const AREA_NAMES = [
+  'whole',
+  'halfWidth',
+  'halfHeight',
+  'quarterHeight',
+] as const;
+type AreaName = (typeof AREA_NAMES)[number];
+
+/** The part of the display that the text may fill. A smaller one leaves room for an image. */
+const AREA_RATIOS: Record<
+  AreaName,
+  { widthRatio: number; heightRatio: number }
+> = {
+  whole: { widthRatio: 1, heightRatio: 1 },
+  halfWidth: { widthRatio: 1 / 2, heightRatio: 1 },
+  halfHeight: { widthRatio: 1, heightRatio: 1 / 2 },
+  quarterHeight: { widthRatio: 1, heightRatio: 1 / 4 },
 };
 
 interface TextStampSheetProps {
@@ -36,16 +47,17 @@ export function TextStampSheet({ onClose }: TextStampSheetProps): ReactElement {
   const { t } = useTranslation();
   const size = useEditorStore(state => state.size);
   const setStamp = useEditorStore(state => state.setStamp);
-  const [heightName, setHeightName] = useState<HeightName>('full');
+  const [areaName, setAreaName] = useState<AreaName>('whole');
   const {
     control,
     handleSubmit,
     formState: { isSubmitted },
   } = useForm({ defaultValues: { text: '' } });
   const text = useWatch({ control, name: 'text' });
+  const { widthRatio, heightRatio } = AREA_RATIOS[areaName];
   const layout = layOutText(text, {
-    width: size.width,
-    height: size.height * HEIGHT_RATIOS[heightName],
+    width: size.width * widthRatio,
+    height: size.height * heightRatio,
   });
   const hasText = layout.result !== 'empty';
   const confirmClose = useConfirmedClose(hasText, onClose);
@@ -97,15 +109,15 @@ export function TextStampSheet({ onClose }: TextStampSheetProps): ReactElement {
           maxHeight={PREVIEW_SIZE}
         />
       </View>
-      <View style={styles.heightField}>
-        <AppText variant="label">{t('editor.text.height')}</AppText>
+      <View style={styles.areaField}>
+        <AppText variant="label">{t('editor.text.area')}</AppText>
         <SegmentedControl
-          options={HEIGHT_NAMES.map(value => ({
+          options={AREA_NAMES.map(value => ({
             value,
-            label: t(`editor.text.heights.${value}`),
+            label: t(`editor.text.areas.${value}`),
           }))}
-          value={heightName}
-          onChange={setHeightName}
+          value={areaName}
+          onChange={setAreaName}
         />
       </View>
     </Sheet>
@@ -115,5 +127,5 @@ export function TextStampSheet({ onClose }: TextStampSheetProps): ReactElement {
 const styles = StyleSheet.create({
   inputRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   field: { flex: 1 },
-  heightField: { gap: spacing.xs },
+  areaField: { gap: spacing.xs },
 });

@@ -58,7 +58,7 @@ export function BrushOptions(): ReactElement {
           key={axis}
           role="checkbox"
           label={t(`editor.brush.${axis}Symmetry`)}
-          icon={`reflect-${axis}`}
+          icon={`flip-${axis}`}
           isChecked={symmetry[axis]}
           onPress={() =>
             setToolOptions({

@@ -1,0 +1,151 @@
+import { screen } from '@testing-library/react-native';
+import { createContent } from '../../support/animations';
+import { INSPECTOR } from '../../support/createTestApp';
+import {
+  answerAlert,
+  applyChange,
+  getOpenAlert,
+  openTab,
+  pressButton,
+  renderRestartedApp,
+  typeText,
+} from '../../support/renderApp';
+import { renderLibrary, saveAnimations } from '../../support/renderLibrary';
+import {
+  countCanvasPixels,
+  drawStroke,
+  insertText,
+  layOutCanvas,
+  openNewAnimation,
+  openSavedAnimation,
+} from './support/renderEditor';
+
+/** Has 6 lit pixels. */
+const SAVED_CONTENT = createContent('Arrow L');
+
+let app;
+
+beforeEach(async () => {
+  app = await renderLibrary([SAVED_CONTENT]);
+  await openSavedAnimation('Arrow L');
+  await drawStroke([0, 9], [9, 9]);
+});
+
+async function continueDraft() {
+  await pressButton('Continue');
+  layOutCanvas();
+}
+
+function expireSession() {
+  const { session, expireToken } = app.stores.session.getState();
+  return applyChange(() => expireToken(session.idToken));
+}
+
+async function signInAgain() {
+  await typeText('E-mail', INSPECTOR.email);
+  await typeText('Password', INSPECTOR.password);
+  await pressButton('Sign in');
+}
+
+describe('after the app is killed', () => {
+  beforeEach(async () => {
+    app = await renderRestartedApp(app);
+  });
+
+  it('offers the draft with the last stroke', async () => {
+    await continueDraft();
+
+    expect(countCanvasPixels()).toBe(16);
+  });
+
+  it('treats the continued draft as unsaved', async () => {
+    await continueDraft();
+
+    await pressButton('Back');
+
+    expect(getOpenAlert(app).title).toBe('Save changes?');
+  });
+
+  it('opens the draft when its animation is opened from Library', async () => {
+    await openTab('Library');
+
+    await openSavedAnimation('Arrow L');
+
+    expect(countCanvasPixels()).toBe(16);
+  });
+
+  it('keeps the draft while another animation is edited and saved', async () => {
+    await openNewAnimation('Other');
+    await drawStroke([0, 0]);
+    await pressButton('Save');
+
+    await continueDraft();
+
+    expect(countCanvasPixels()).toBe(16);
+  });
+
+  it('continues under the name that the animation has now', async () => {
+    await saveAnimations(app, [{ ...SAVED_CONTENT, name: 'Renamed' }]);
+
+    await continueDraft();
+
+    expect(screen.getByRole('heading', { name: 'Renamed' })).toBeOnTheScreen();
+  });
+
+  it('opens the saved animation once the draft is discarded', async () => {
+    await pressButton('Discard draft');
+    await answerAlert(app, 'Discard');
+    await openTab('Library');
+
+    await openSavedAnimation('Arrow L');
+
+    expect(countCanvasPixels()).toBe(6);
+  });
+});
+
+it('restores pending text as pending', async () => {
+  await insertText('FILE');
+  await renderRestartedApp(app);
+
+  await continueDraft();
+
+  expect(countCanvasPixels()).toBe(16);
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeEnabled();
+});
+
+it('leaves no draft when every edit is undone', async () => {
+  await pressButton('Undo');
+
+  await renderRestartedApp(app);
+
+  expect(screen.queryByText('Unsaved draft')).toBeNull();
+});
+
+describe('session expiry', () => {
+  it('opens Sign-in without a question', async () => {
+    await expireSession();
+
+    expect(screen.getByText('Your session has expired')).toBeOnTheScreen();
+    expect(getOpenAlert(app)).toBeNull();
+  });
+
+  it('keeps the last stroke for the next sign-in', async () => {
+    await expireSession();
+    await signInAgain();
+
+    await continueDraft();
+
+    expect(countCanvasPixels()).toBe(16);
+  });
+
+  it('keeps the draft when Save is answered too late', async () => {
+    await pressButton('Back');
+    await expireSession();
+    await answerAlert(app, 'Save');
+    await signInAgain();
+
+    await continueDraft();
+
+    expect(countCanvasPixels()).toBe(16);
+  });
+});
