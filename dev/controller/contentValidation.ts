@@ -22,7 +22,7 @@ export interface ValidShowContent extends ShowContent {
   content: ContentInfo;
 }
 
-export type PayloadVerification =
+type PayloadVerification =
   { content: DisplayedContent } | { content: null; result: ResultCode };
 
 export function isValidShowContent(

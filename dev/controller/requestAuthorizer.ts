@@ -10,7 +10,7 @@ import type { FirmwareContext } from './firmwareContext';
 import type { GrantVerification } from './grantVerifier';
 
 /** One connection's nonce, grant and replay protection. */
-export interface RequestAuthorizer {
+interface RequestAuthorizer {
   nonce: Uint8Array;
   getGrant(): AccessGrant | null;
   getLastRequestId(): number;

@@ -30,7 +30,7 @@ interface Upload {
 }
 
 /** Receives one connection's uploads, and remembers the result of the latest. */
-export interface UploadReceiver {
+interface UploadReceiver {
   startUpload(requestId: number, request: ShowContent): void;
   receiveChunk(packet: Uint8Array): void;
   supersedeUpload(): void;

@@ -7,7 +7,7 @@ const GRANT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 const GRANT_DOMAIN_LABEL = 'wegbaken-grant-v1';
 const KEY_ID_LENGTH = 8;
 
-export interface AccessGrantClaims {
+interface AccessGrantClaims {
   userId: string;
   isAdmin: boolean;
   /** The phone's Ed25519 public key. */

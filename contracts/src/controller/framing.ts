@@ -38,7 +38,7 @@ export function fragmentMessage(
   );
 }
 
-export interface Reassembler {
+interface Reassembler {
   /** Returns the message that `packet` completes, if its length and checksum are correct. */
   addPacket(packet: Uint8Array): Uint8Array | null;
 }

@@ -200,3 +200,14 @@ it('is not confirmed by an earlier Stop', async () => {
 
   expect(outcome.value).toEqual(TIMEOUT);
 });
+
+it('repeats only the newest of several Stops', async () => {
+  const { client, controller, getRequests } = await connectClient();
+  controller.setMode('neverAcknowledge');
+
+  client.sendCommand(STOP);
+  client.sendCommand(STOP);
+  await advanceTime(500);
+
+  expect(getRequests().map(({ requestId }) => requestId)).toEqual([3, 4, 4, 4]);
+});

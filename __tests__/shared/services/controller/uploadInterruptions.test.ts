@@ -190,3 +190,15 @@ it('keeps the display blank when the chunks of a cancelled upload arrive late', 
 
   expect(link.controller.getState().content).toBeNull();
 });
+
+it('resends a lost last chunk after 100 ms on a fast link', async () => {
+  const link = await connectClient();
+  link.setInjector(
+    createInjector('upload', { type: 'drop' }, index => index === 32),
+  );
+
+  const outcome = trackPromise(link.showContent(NOISE_CONTENT));
+  await advanceTime(100);
+
+  expect(outcome.value).toEqual(OK);
+});

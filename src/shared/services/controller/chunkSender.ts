@@ -15,7 +15,7 @@ const INITIAL_RETRANSMISSION_TIMEOUT_MS = 400;
 const MIN_RETRANSMISSION_TIMEOUT_MS = 100;
 const MAX_RETRANSMISSION_TIMEOUT_MS = 1000;
 
-export interface ChunkTransfer {
+interface ChunkTransfer {
   uploadId: number;
   payload: Uint8Array;
   progress$: Observable<UploadProgress>;

@@ -1,4 +1,4 @@
-export type HandshakeErrorCode =
+type HandshakeErrorCode =
   | 'noResponse'
   | 'unsupportedVersion'
   | 'unsupportedDisplaySize'

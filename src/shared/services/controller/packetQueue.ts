@@ -8,7 +8,7 @@ import type {
 const PRIORITIES = ['stop', 'command', 'status', 'chunk', 'download'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
-export interface WriteJob {
+interface WriteJob {
   priority: Priority;
   characteristic: WriteCharacteristic;
   /** Unix time from which the job is skipped. Timers cannot enforce this: they pause in the background. */

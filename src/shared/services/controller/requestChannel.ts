@@ -37,7 +37,7 @@ export interface DecodedResponse extends Omit<Response, 'status'> {
   status: DecodedStatus | null;
 }
 
-export interface RequestResult {
+interface RequestResult {
   outcome: CommandOutcome;
   /** Absent when the request ended without a response of its own. */
   response?: DecodedResponse;

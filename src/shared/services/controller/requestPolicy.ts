@@ -4,7 +4,7 @@ import type { Priority } from './packetQueue';
 /** Counts from the call, so it includes the time in the queue. */
 export const REQUEST_TIMEOUT_MS = 5000;
 
-export interface RequestPolicy {
+interface RequestPolicy {
   priority: Priority;
   isSigned: boolean;
   /** An OK response without a valid status is malformed, and is ignored. */

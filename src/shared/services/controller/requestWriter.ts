@@ -30,7 +30,7 @@ export interface LinkParameters {
   signingContext: SigningContext;
 }
 
-export interface RequestWriter {
+interface RequestWriter {
   setLinkParameters(parameters: LinkParameters): void;
   /** Emits the request id once the request is written, then writes its repeats until unsubscribed. */
   writeRequest(body: RequestBody): Observable<number>;
