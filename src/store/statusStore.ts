@@ -5,11 +5,13 @@ import {
   mergeMap,
   type Observable,
   of,
+  skip,
   startWith,
   switchMap,
   timer,
 } from 'rxjs';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { REQUEST_TIMEOUT_MS } from '../shared/services/controller/requestPolicy';
 import type { RecordStorage } from '../shared/services/storage/recordStorage';
 import type { ControllerClient } from '../shared/types/controllerClient';
 import type { Services } from '../shared/types/services';
@@ -43,11 +45,11 @@ interface Dependencies {
   feedback: FeedbackStore;
 }
 
-/** Emits true at each status, and false when the next one is overdue. */
+/** Emits true at each status, and false when the next one is overdue. The first is a replay, so it has aged. */
 function observeFreshness(client: ControllerClient): Observable<boolean> {
   return client.status$.pipe(
-    switchMap(() =>
-      timer(STALE_AGE_MS).pipe(
+    switchMap(({ takenAt }) =>
+      timer(new Date(Date.parse(takenAt) + STALE_AGE_MS)).pipe(
         map(() => false),
         startWith(true),
       ),
@@ -70,16 +72,17 @@ function pollStatus(
 function monitorStatus(
   client: ControllerClient,
   isForeground$: Observable<boolean>,
+  isFirstStatusCurrent: boolean,
 ): Observable<boolean> {
   return isForeground$.pipe(
     switchMap((isForeground, changeIndex) => {
       if (!isForeground) {
         return of(false);
       }
-      // A new connection has just read the status. After the background, a notification can be
-      // one that the system held back, so only the answer to a new poll counts.
-      const isNewConnection = changeIndex === 0;
-      const answer$ = isNewConnection
+      // After the background, a notification can be one that the system held back, so only the
+      // answer to a new poll counts.
+      const hasCurrentStatus = changeIndex === 0 && isFirstStatusCurrent;
+      const answer$ = hasCurrentStatus
         ? pollStatus(client, POLL_INTERVAL_MS).pipe(startWith(null))
         : pollStatus(client, 0);
       return answer$.pipe(switchMap(() => observeFreshness(client)));
@@ -113,6 +116,16 @@ export function createStatusStore(
     },
   }));
 
+  let foregroundChangedAtMs = -Infinity;
+  device.isForeground$.pipe(skip(1)).subscribe(() => {
+    foregroundChangedAtMs = Date.now();
+  });
+
+  /** A connection's first status answers a request that is up to `REQUEST_TIMEOUT_MS` old. */
+  function isHandshakeInForeground(): boolean {
+    return Date.now() - foregroundChangedAtMs > REQUEST_TIMEOUT_MS;
+  }
+
   const client$ = observeStore(connection, state => state.client);
 
   client$
@@ -127,7 +140,11 @@ export function createStatusStore(
       switchMap(client =>
         client === null
           ? of(false)
-          : monitorStatus(client, device.isForeground$),
+          : monitorStatus(
+              client,
+              device.isForeground$,
+              isHandshakeInForeground(),
+            ),
       ),
     )
     .subscribe(isLive => store.setState({ isLive }));
