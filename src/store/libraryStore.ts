@@ -34,7 +34,7 @@ interface LibraryData {
 
 /** No action rejects. */
 export interface LibraryState extends LibraryData {
-  /** Reads storage only while there are animations that have not been read. */
+  /** Reads storage on the first call, and again while any animation is unreadable. */
   loadSummaries(): Promise<void>;
   /** Resolves with null for a deleted or unreadable animation. */
   loadAnimation(id: string): Promise<Animation | null>;
@@ -192,7 +192,9 @@ export function createLibraryStore({
     async loadSummaries() {
       set({ hasLoadFailed: false });
       const index = await runOperation(loadIndex, null);
-      set({ hasLoadFailed: index === null });
+      set(({ summaries }) => ({
+        hasLoadFailed: index === null && summaries === null,
+      }));
     },
 
     loadAnimation(id) {

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { noop } from 'rxjs';
 import { colors, radii, spacing } from '../constants/theme';
 import type { ContentSummary } from '../types/animation';
 import { formatSize } from '../types/displaySize';
@@ -11,8 +12,7 @@ import { LedDisplay } from './LedDisplay';
 import { Touchable } from './Touchable';
 
 const BORDER_WIDTH = 1;
-/** 2 dp per pixel for 48 rows, plus the bezel. */
-const THUMBNAIL_HEIGHT = 102;
+const THUMBNAIL_HEIGHT = 96;
 
 export interface AnimationCellHandlers {
   onPress: (summary: ContentSummary) => void;
@@ -56,6 +56,8 @@ export function AnimationCell({
         <Touchable
           aria-label={label}
           onPress={() => onPress(summary)}
+          // With a handler, Pressable does not report the release of a long press as a press.
+          onLongPress={hasMenu ? noop : undefined}
           style={styles.card}
         >
           <View style={styles.thumbnail}>
@@ -67,7 +69,11 @@ export function AnimationCell({
             />
           </View>
           <View style={styles.caption}>
-            <AppText variant="smallStrong" numberOfLines={3}>
+            <AppText
+              variant="smallStrong"
+              numberOfLines={3}
+              android_hyphenationFrequency="normal"
+            >
               {summary.name}
             </AppText>
             <AppText

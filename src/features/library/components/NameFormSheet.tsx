@@ -5,7 +5,7 @@ import { Button } from '../../../shared/components/Button';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { Sheet } from '../../../shared/components/Sheet';
 import { useConfirmedClose } from '../../../store/useConfirmedClose';
-import type { NameFormValues } from '../hooks/useNameForm';
+import type { NameFormValues } from '../../../store/useNameForm';
 
 interface NameFormSheetProps {
   title: string;

@@ -8,7 +8,7 @@ import {
   type DisplaySize,
   formatSize,
 } from '../../../shared/types/displaySize';
-import { useNameForm } from '../hooks/useNameForm';
+import { useNameForm } from '../../../store/useNameForm';
 import { findDisplaySize, SIZE_OPTIONS } from '../utils/sizeOptions';
 import { NameFormSheet } from './NameFormSheet';
 

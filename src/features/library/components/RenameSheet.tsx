@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ContentSummary } from '../../../shared/types/animation';
 import { useStores } from '../../../store/useAppStore';
-import { type NameFormValues, useNameForm } from '../hooks/useNameForm';
+import { type NameFormValues, useNameForm } from '../../../store/useNameForm';
 import { NameFormSheet } from './NameFormSheet';
 
 interface RenameSheetProps {

@@ -12,15 +12,14 @@ export function useLibraryActions(): LibraryActions {
   const { t } = useTranslation();
   const stores = useStores();
   const { deleteAnimation, saveCopy } = stores.library.getState();
-  const { announceSuccess, requestConfirmation, showToast } =
-    stores.feedback.getState();
+  const { announceSuccess, requestConfirmation } = stores.feedback.getState();
 
   return {
     async duplicateContent(summary) {
       const content = await loadSummaryContent(stores, summary);
       const copy = content && (await saveCopy(content));
       if (copy !== null) {
-        showToast('success', () =>
+        announceSuccess(() =>
           t('library.actions.duplicated', { name: copy.name }),
         );
       }

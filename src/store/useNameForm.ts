@@ -5,9 +5,9 @@ import { z } from 'zod';
 import {
   type ContentSummary,
   MAX_NAME_LENGTH,
-} from '../../../shared/types/animation';
-import { createNameSchema } from '../../../shared/utils/animationName';
-import { useAppStore } from '../../../store/useAppStore';
+} from '../shared/types/animation';
+import { createNameSchema } from '../shared/utils/animationName';
+import { useAppStore } from './useAppStore';
 
 export interface NameFormValues {
   name: string;
