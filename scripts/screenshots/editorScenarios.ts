@@ -99,8 +99,28 @@ async function captureSaving(context: ScenarioContext): Promise<void> {
   await captureScreen('duplicate-name');
 }
 
+async function captureMissingDraft(context: ScenarioContext): Promise<void> {
+  const { captureScreen, evaluateFakes, page, pressButton, signIn, t } =
+    context;
+  await signIn();
+  const editor = await openNewAnimation(context, 'Arrow L', {
+    width: 48,
+    height: 48,
+  });
+  await editor.drawStroke([4, 4]);
+  await evaluateFakes(async ({ storage }) => {
+    const keys = await storage.getAllKeys();
+    const [draftKey] = keys.filter(key => key.startsWith('drafts/'));
+    await storage.removeItem(draftKey);
+  });
+  await page.reload();
+  await pressButton(t('editor.draft.continue'));
+  await captureScreen('missing-draft');
+}
+
 export const editorScenarios: Record<string, Scenario> = {
   'editor-drawing': captureDrawing,
   'editor-stamps': captureStamps,
   'editor-saving': captureSaving,
+  'editor-errors': captureMissingDraft,
 };

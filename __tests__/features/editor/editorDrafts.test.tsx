@@ -10,7 +10,11 @@ import {
   renderRestartedApp,
   typeText,
 } from '../../support/renderApp';
-import { renderLibrary, saveAnimations } from '../../support/renderLibrary';
+import {
+  listCellLabels,
+  renderLibrary,
+  saveAnimations,
+} from '../../support/renderLibrary';
 import {
   countCanvasPixels,
   drawStroke,
@@ -66,6 +70,14 @@ describe('after the app is killed', () => {
     expect(getOpenAlert(app).title).toBe('Save changes?');
   });
 
+  it('returns to Library when a draft opened from Vehicles is saved', async () => {
+    await continueDraft();
+
+    await pressButton('Save');
+
+    expect(listCellLabels()).toEqual(['Arrow L, 48×48, 1 frame']);
+  });
+
   it('opens the draft when its animation is opened from Library', async () => {
     await openTab('Library');
 
@@ -101,6 +113,15 @@ describe('after the app is killed', () => {
 
     expect(countCanvasPixels()).toBe(6);
   });
+});
+
+it('says so when neither the draft nor its animation can be read', async () => {
+  await renderRestartedApp(app);
+  jest.spyOn(app.storage, 'getItem').mockResolvedValue('{');
+
+  await pressButton('Continue');
+
+  expect(screen.getByText('This animation cannot be opened')).toBeOnTheScreen();
 });
 
 it('restores pending text as pending', async () => {

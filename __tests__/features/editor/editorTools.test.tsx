@@ -110,6 +110,16 @@ describe('stamps', () => {
     expect(firstLitPixel).toBe('1,0');
   });
 
+  it('zooms out to show inserted text', async () => {
+    await pressButton('Zoom', 'radio');
+    await pressButton('Zoom in');
+
+    await insertText('FILE');
+    await pressButton('Apply');
+
+    expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
+  });
+
   it('keeps text pending when another frame is selected', async () => {
     await insertText('FILE');
 

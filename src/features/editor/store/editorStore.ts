@@ -13,7 +13,7 @@ import {
   redoEdit,
   undoEdit,
 } from '../utils/editHistory';
-import { paintStamp } from '../utils/stamp';
+import { createStamp, paintStamp } from '../utils/stamp';
 import type { DrawingTool, Stroke, ToolOptions } from '../utils/stroke';
 import {
   createTimeline,
@@ -73,6 +73,8 @@ export interface EditorState {
   setName(name: string): void;
   setSaveState(saveState: SaveState): void;
   setStroke(stroke: Stroke | null): void;
+  /** Also zooms out, so that the new stamp is in view. */
+  insertStamp(kind: Stamp['kind'], bitmap: Bitmap): void;
   setStamp(stamp: Stamp | null): void;
   setDraggedStamp(draggedStamp: Stamp | null): void;
   applyStamp(): void;
@@ -152,6 +154,13 @@ export function createEditorStore({
       setStamp: nextStamp =>
         set({ stamp: nextStamp, draggedStamp: null, isPlaying: false }),
       setDraggedStamp: draggedStamp => set({ draggedStamp }),
+
+      insertStamp(kind, bitmap) {
+        get().setStamp(createStamp(kind, bitmap, size));
+        get().updateViewport(({ canvasSize }) =>
+          createViewport(size, canvasSize),
+        );
+      },
 
       applyStamp() {
         const pendingStamp = get().stamp;

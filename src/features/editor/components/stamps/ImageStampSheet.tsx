@@ -14,7 +14,6 @@ import {
 import { decodeBitmap } from '../../../../shared/utils/bitmap';
 import { useSystemImageSummaries } from '../../../../store/useSystemImageSummaries';
 import { useEditorStore } from '../../hooks/useEditorStore';
-import { createStamp } from '../../utils/stamp';
 
 interface ImageStampSheetProps {
   onClose: () => void;
@@ -26,7 +25,7 @@ export function ImageStampSheet({
 }: ImageStampSheetProps): ReactElement {
   const { t } = useTranslation();
   const size = useEditorStore(state => state.size);
-  const setStamp = useEditorStore(state => state.setStamp);
+  const insertStamp = useEditorStore(state => state.insertStamp);
   const summaries = useSystemImageSummaries();
   const [sizeLabel, setSizeLabel] = useState(formatSize(size));
   const sizeLabels = DISPLAY_SIZES.filter(
@@ -35,7 +34,7 @@ export function ImageStampSheet({
 
   function insertImage(summary: ContentSummary): void {
     const bitmap = decodeBitmap(summary.thumbnailPixels, summary);
-    setStamp(createStamp('image', bitmap, size));
+    insertStamp('image', bitmap);
     onClose();
   }
 

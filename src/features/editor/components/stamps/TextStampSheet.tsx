@@ -15,7 +15,6 @@ import { describeTextLayoutError } from '../../../../shared/utils/describeTextLa
 import { layOutText } from '../../../../shared/utils/text/textLayout';
 import { useConfirmedClose } from '../../../../store/useConfirmedClose';
 import { useEditorStore } from '../../hooks/useEditorStore';
-import { createStamp } from '../../utils/stamp';
 
 /** In dp. Beside the field, the preview stays visible above the keyboard. */
 const PREVIEW_SIZE = 120;
@@ -46,7 +45,7 @@ interface TextStampSheetProps {
 export function TextStampSheet({ onClose }: TextStampSheetProps): ReactElement {
   const { t } = useTranslation();
   const size = useEditorStore(state => state.size);
-  const setStamp = useEditorStore(state => state.setStamp);
+  const insertStamp = useEditorStore(state => state.insertStamp);
   const [areaName, setAreaName] = useState<AreaName>('whole');
   const {
     control,
@@ -72,7 +71,7 @@ export function TextStampSheet({ onClose }: TextStampSheetProps): ReactElement {
 
   const insertText = handleSubmit(() => {
     if (layout.result === 'ok') {
-      setStamp(createStamp('text', layout.bitmap, size));
+      insertStamp('text', layout.bitmap);
       onClose();
     }
   });
