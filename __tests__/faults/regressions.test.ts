@@ -1,4 +1,9 @@
 import {
+  NOISE_CONTENT,
+  SOLID_CONTENT,
+} from '../shared/services/controller/support/fixtures';
+import { createInjector } from '../shared/services/controller/support/testLink';
+import {
   advanceTime,
   connectVehicle,
   createConnectedApp,
@@ -16,6 +21,19 @@ function setResponseFaults({ bleTransport }, faults) {
       ? remainingFaults.shift()
       : { type: 'drop' };
   });
+}
+
+/** The system pauses timers in the background, while the clock goes on. */
+function suspendApp({ device }, durationMs) {
+  device.isForeground$.next(false);
+  jest.setSystemTime(Date.now() + durationMs);
+  device.isForeground$.next(true);
+}
+
+function injectFirstPacketFault({ bleTransport }, characteristic, fault) {
+  bleTransport.setFaultInjector(
+    createInjector(characteristic, fault, index => index === 0),
+  );
 }
 
 it('marks a status stale at 15 s, although an older poll answer arrived after it', async () => {
@@ -45,4 +63,30 @@ it('does not show a first status as live when it was held back in the background
     snapshot: { sequenceNumber: 1 },
     isLive: false,
   });
+});
+
+it('does not resend a lost chunk when the phone is unlocked ten minutes later', async () => {
+  const app = await createConnectedApp();
+  injectFirstPacketFault(app, 'upload', { type: 'drop' });
+  app.stores.display.getState().sendContent(SOLID_CONTENT);
+  await advanceTime();
+
+  suspendApp(app, 600_000);
+  await advanceTime(5000);
+
+  expect(app.controller.executedCommands).toEqual([]);
+});
+
+it('does not resume an upload on progress that was held back for ten minutes', async () => {
+  const app = await createConnectedApp();
+  app.bleTransport.setFaultInjector(
+    createInjector('response', { type: 'delay', delayMs: 200 }),
+  );
+  app.stores.display.getState().sendContent(NOISE_CONTENT);
+  await advanceTime();
+
+  suspendApp(app, 600_000);
+  await advanceTime(5000);
+
+  expect(app.controller.executedCommands).toEqual([]);
 });

@@ -7,6 +7,7 @@ import {
 import { Observable, Subject, switchMap, timer } from 'rxjs';
 import type { UploadParameters } from './handshake';
 import type { PacketQueue } from './packetQueue';
+import { REQUEST_TIMEOUT_MS } from './requestPolicy';
 
 /** Written chunks wait in the phone's Bluetooth stack, where Stop cannot overtake them. */
 const MAX_WINDOW_CHUNK_COUNT = 12;
@@ -48,6 +49,7 @@ export function sendChunks(
   return new Observable(subscriber => {
     const activity$ = new Subject<void>();
     const startTimeMs = Date.now();
+    let expiresAtMs = startTimeMs + REQUEST_TIMEOUT_MS;
     let firstRoundTripMs: number | null = null;
     let windowLength = fullWindowLength;
     let acknowledgedLength = 0;
@@ -75,6 +77,10 @@ export function sendChunks(
       const written$ = queue.enqueueJob({
         priority: 'chunk',
         characteristic: 'upload',
+        // Progress can extend the deadline while the chunk is queued.
+        get expiresAtMs() {
+          return expiresAtMs;
+        },
         createPackets: takeChunk,
       });
       subscriber.add(
@@ -90,6 +96,7 @@ export function sendChunks(
       // Only the final response acknowledges the whole payload.
       const maxReceivedLength = Math.min(writtenLength, payload.length - 1);
       if (
+        Date.now() >= expiresAtMs ||
         receivedLength < acknowledgedLength ||
         receivedLength > maxReceivedLength
       ) {
@@ -97,6 +104,9 @@ export function sendChunks(
       }
       firstRoundTripMs ??= Date.now() - startTimeMs;
       const hasAdvanced = receivedLength > acknowledgedLength;
+      if (hasAdvanced) {
+        expiresAtMs = Date.now() + REQUEST_TIMEOUT_MS;
+      }
       acknowledgedLength = receivedLength;
       nextOffset = hasGap
         ? receivedLength
