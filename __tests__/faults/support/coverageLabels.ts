@@ -11,7 +11,7 @@ function getTransitionLabels(previous, current) {
     previous.snapshot !== null &&
       previous.snapshot.controllerId !== current.snapshot.controllerId &&
       'vehicle switch',
-    isConnected && previous.isLive && !current.isLive && 'stale status',
+    isConnected && previous.isLive && !current.isLive && 'live to stale',
   ].filter(Boolean);
 }
 

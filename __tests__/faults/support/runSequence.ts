@@ -18,6 +18,21 @@ async function runSteps(system, steps) {
   }
 }
 
+/** Few random sequences end with the app out of date, so every sequence gets this last fault. */
+async function dropStatusNotification(system) {
+  system.faultInjector.clearRules();
+  await runSteps(system, [
+    {
+      type: 'injectFault',
+      fault: { type: 'drop' },
+      characteristic: 'response',
+      skipCount: 0,
+      packetCount: Infinity,
+    },
+    { type: 'changeVehicleState', changes: { batteryVolts: 12.3 } },
+  ]);
+}
+
 async function stopFaults(system) {
   const { faultInjector } = system;
   faultInjector.clearRules();
@@ -51,6 +66,7 @@ export async function runSequence({ mtu, vehicleIndex, steps }) {
     { type: 'wait', durationMs: 0 },
     ...steps,
   ]);
+  await dropStatusNotification(system);
   await stopFaults(system);
   await waitForRefresh(system);
   await runSteps(system, [
