@@ -62,7 +62,10 @@ export async function createConnectedApp(options = {}) {
 /** Stops everything that `app` has running, as when the system kills its process. */
 export function killApp(app) {
   app.bleTransport.setFaultInjector(() => ({ type: 'drop' }));
+  // clearAllTimers also resets the fake clock.
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
 }
 
 /** Kills `app` and starts another on the same storage, backend and vehicles. */

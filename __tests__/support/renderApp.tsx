@@ -98,3 +98,10 @@ export async function chooseContent(name) {
   await typeText(/^Search/, name);
   await pressButton(new RegExp(`^${name},`));
 }
+
+/** Ends on Control, after the vehicle has reported `changes` to its state. */
+export async function renderVehicleInState(changes, options = {}) {
+  const app = await renderConnectedApp(options);
+  await applyChange(() => app.controller.updateState(changes));
+  return app;
+}

@@ -1,0 +1,83 @@
+import { dropAllPackets, resumeApp } from '../support/appActions';
+import {
+  advanceTime,
+  createConnectedApp,
+  restartApp,
+} from '../support/createTestApp';
+
+function getStatus(app) {
+  return app.stores.status.getState();
+}
+
+function spyOnPolls(app) {
+  return jest.spyOn(app.stores.connection.getState().client, 'refreshStatus');
+}
+
+it('polls every 5 s', async () => {
+  const app = await createConnectedApp();
+  const refreshStatus = spyOnPolls(app);
+
+  await advanceTime(15_000);
+
+  expect(refreshStatus).toHaveBeenCalledTimes(3);
+});
+
+it('does not poll in the background', async () => {
+  const app = await createConnectedApp();
+  const refreshStatus = spyOnPolls(app);
+
+  app.device.isForeground$.next(false);
+  await advanceTime(15_000);
+
+  expect(refreshStatus).not.toHaveBeenCalled();
+});
+
+it('takes a notified change without waiting for a poll', async () => {
+  const app = await createConnectedApp();
+
+  app.controller.updateState({ batteryVolts: 12.1 });
+  await advanceTime();
+
+  expect(getStatus(app).snapshot.batteryVolts).toBe(12.1);
+});
+
+it.each([
+  [14_000, true],
+  [15_000, false],
+])(
+  'after %i ms without a status, isLive is %s',
+  async (silenceMs, expectedIsLive) => {
+    const app = await createConnectedApp();
+
+    dropAllPackets(app);
+    await advanceTime(silenceMs);
+
+    expect(getStatus(app).isLive).toBe(expectedIsLive);
+  },
+);
+
+it('is not live after the background while the controller has not answered', async () => {
+  const app = await createConnectedApp();
+  dropAllPackets(app);
+
+  await resumeApp(app);
+
+  expect(getStatus(app).isLive).toBe(false);
+});
+
+it('is live after the background once the controller has answered', async () => {
+  const app = await createConnectedApp();
+
+  await resumeApp(app);
+
+  expect(getStatus(app).isLive).toBe(true);
+});
+
+it('restores the last snapshot as stale after a restart', async () => {
+  const app = await restartApp(await createConnectedApp());
+
+  expect(getStatus(app)).toMatchObject({
+    isLive: false,
+    snapshot: { linkedPlate: 'VX-482-K' },
+  });
+});
