@@ -58,6 +58,7 @@ export function ToastHost(): ReactElement {
   useEffect(() => {
     if (toast !== null) {
       Toast.show({ props: toast });
+      return () => Toast.hide();
     }
   }, [toast]);
 

@@ -16,6 +16,7 @@ export interface FeedbackState {
   toast: Toast | null;
   /** Shows a toast with its haptic, and announces it to screen readers. */
   showToast(tone: Toast['tone'], getText: LocalizedText): void;
+  dismissToast(): void;
   /** The success haptic and announcement, for a result that the screen already shows. */
   announceSuccess(getText: LocalizedText): void;
   /** The error haptic and announcement, for a failure that the screen already shows. */
@@ -53,6 +54,8 @@ export function createFeedbackStore(
         get().announceFailure(getText);
       }
     },
+
+    dismissToast: () => set({ toast: null }),
 
     announceSuccess(getText) {
       device.triggerHaptic('success');

@@ -199,6 +199,7 @@ export function createReportQueueStore(
   }));
 
   observeStore(session, selectUserId).subscribe(userId => {
+    clearTimeout(retryTimer);
     store.setState({ reports: [], failedAttemptCount: 0 });
     if (userId !== null) {
       loadOperation = loadReports(userId).catch(reportError);

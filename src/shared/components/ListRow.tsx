@@ -24,16 +24,17 @@ export function ValueRow({
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.row}>
       <Icon name={icon} color={colors.accentText} />
-      <AppText color={colors.secondaryText} style={styles.valueLabel}>
+      <AppText
+        color={colors.secondaryText}
+        style={children ? styles.flexibleLabel : styles.valueLabel}
+      >
         {label}
       </AppText>
-      <View style={styles.valueColumn}>
-        {children ?? (
-          <AppText variant="bodyStrong" color={valueColor} style={styles.value}>
-            {value}
-          </AppText>
-        )}
-      </View>
+      {children ?? (
+        <AppText variant="bodyStrong" color={valueColor} style={styles.value}>
+          {value}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -61,7 +62,7 @@ export function ActionRow({
       />
       <AppText
         color={isDestructive ? colors.errorText : colors.text}
-        style={styles.actionLabel}
+        style={styles.flexibleLabel}
       >
         {label}
       </AppText>
@@ -79,7 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   valueLabel: { maxWidth: '45%' },
-  valueColumn: { flex: 1, alignItems: 'flex-end' },
-  value: { textAlign: 'right' },
-  actionLabel: { flex: 1 },
+  value: { flex: 1, textAlign: 'right' },
+  flexibleLabel: { flex: 1 },
 });

@@ -41,7 +41,8 @@ export function SelectField<Value extends string>({
   style,
 }: SelectFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The wheel stops on other values on its way, so only Done applies one. Null while it is closed.
+  const [wheelValue, setWheelValue] = useState<Value | null>(null);
   const valueLabel = options.find(option => option.value === value)?.label;
   const containerStyle = [styles.container, styles[variant], style];
 
@@ -62,8 +63,6 @@ export function SelectField<Value extends string>({
 
   const pickerProps = {
     accessibilityLabel: label,
-    selectedValue: value,
-    onValueChange: (selectedValue: Value) => onChange(selectedValue),
     children: options.map(option => (
       <Picker.Item key={option.value} color={colors.text} {...option} />
     )),
@@ -71,7 +70,14 @@ export function SelectField<Value extends string>({
 
   function openSheet(): void {
     Keyboard.dismiss();
-    setIsSheetOpen(true);
+    setWheelValue(value);
+  }
+
+  function applyValue(selectedValue: Value): void {
+    setWheelValue(null);
+    if (selectedValue !== value) {
+      onChange(selectedValue);
+    }
   }
 
   if (Platform.OS === 'ios') {
@@ -81,26 +87,30 @@ export function SelectField<Value extends string>({
           role="combobox"
           aria-label={label}
           aria-valuetext={valueLabel}
-          aria-expanded={isSheetOpen}
+          aria-expanded={wheelValue !== null}
           disabled={isDisabled}
           onPress={openSheet}
           style={containerStyle}
         >
           {content}
         </Touchable>
-        {isSheetOpen && (
+        {wheelValue !== null && (
           <Sheet
             title={label}
-            onClose={() => setIsSheetOpen(false)}
+            onClose={() => setWheelValue(null)}
             footer={
               <Button
                 label={t('common.done')}
                 variant="primary"
-                onPress={() => setIsSheetOpen(false)}
+                onPress={() => applyValue(wheelValue)}
               />
             }
           >
-            <Picker {...pickerProps} />
+            <Picker
+              {...pickerProps}
+              selectedValue={wheelValue}
+              onValueChange={selectedValue => setWheelValue(selectedValue)}
+            />
           </Sheet>
         )}
       </>
@@ -113,6 +123,8 @@ export function SelectField<Value extends string>({
       {/* The closed spinner cannot be styled, so it lies transparent over `content`. */}
       <Picker
         {...pickerProps}
+        selectedValue={value}
+        onValueChange={applyValue}
         prompt={label}
         enabled={!isDisabled}
         dropdownIconColor={colors.transparent}

@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
     paddingVertical: 0,
   },
   state: { flex: 1 },

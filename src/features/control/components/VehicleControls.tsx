@@ -64,5 +64,5 @@ export function VehicleControls({
 const styles = StyleSheet.create({
   controls: { flex: 1 },
   disabledControls: { opacity: 0.5 },
-  cards: { gap: spacing.sm, paddingVertical: spacing.sm },
+  cards: { gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.sm },
 });

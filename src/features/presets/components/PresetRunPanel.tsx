@@ -2,7 +2,6 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
-import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { colors, spacing, touchTargets } from '../../../shared/constants/theme';
 import { isStepActive, isStepFailed } from '../../../shared/types/preset';

@@ -14,6 +14,11 @@ import { useAppStore } from '../../../store/useAppStore';
 
 type LicensedPackage = (typeof licences.packages)[number];
 
+/** Licence files are wrapped for a wider screen than a phone's. */
+function unwrapLines(text: string): string {
+  return text.replace(/(\S) *\n *(?=\S)/g, '$1 ');
+}
+
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const appVersion = useAppStore('device', state => state.appVersion);
@@ -54,7 +59,7 @@ export function AboutScreen(): ReactElement {
       {openPackage && (
         <Sheet title={openPackage.name} onClose={() => setOpenPackage(null)}>
           <AppText variant="small">
-            {licences.texts[openPackage.textIndex]}
+            {unwrapLines(licences.texts[openPackage.textIndex])}
           </AppText>
         </Sheet>
       )}

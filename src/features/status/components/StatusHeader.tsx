@@ -24,7 +24,7 @@ export function StatusHeader(): ReactElement {
       subtitle={t('status.updated', { time })}
     >
       <Icon
-        name={isLive ? 'circle-medium' : 'clock-alert-outline'}
+        name={isLive ? 'access-point' : 'clock-alert-outline'}
         color={color}
       />
       <AppText variant="bodyStrong" color={color} aria-live="polite">

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { spacing } from '../../../shared/constants/theme';
 import { describeReason } from '../../../shared/utils/describeCommand';
 import type { ConnectionFailure } from '../../../store/connectionStore';
+import { useAppStore } from '../../../store/useAppStore';
 
 interface ConnectionFailureNoticeProps {
   failure: ConnectionFailure;
@@ -14,6 +16,9 @@ export function ConnectionFailureNotice({
   failure: { code, reasonCode },
 }: ConnectionFailureNoticeProps): ReactElement {
   const { t } = useTranslation();
+  // The toast about the same failure would cover this notice.
+  useFocusEffect(useAppStore('feedback', state => state.dismissToast));
+
   return (
     <View style={styles.container}>
       <Notice
