@@ -1,7 +1,5 @@
+import type { Locator } from 'playwright-core';
 import type { Scenario, ScenarioContext } from './scenario';
-
-/** Longer than the long-press threshold of 500 ms. */
-const LONG_PRESS_MS = 800;
 
 function fillField(
   { page }: ScenarioContext,
@@ -24,15 +22,8 @@ function openSystemImages({ page, t }: ScenarioContext): Promise<void> {
     .click();
 }
 
-function pressCell(
-  { page }: ScenarioContext,
-  cellIndex: number,
-  durationMs = 0,
-): Promise<void> {
-  return page
-    .getByRole('button', { name: /, \d+×\d+, / })
-    .nth(cellIndex)
-    .click({ delay: durationMs });
+function locateCell({ page }: ScenarioContext, cellIndex: number): Locator {
+  return page.getByRole('button', { name: /, \d+×\d+, / }).nth(cellIndex);
 }
 
 /** Ends on My animations. */
@@ -44,7 +35,7 @@ async function duplicateSystemImage(
   const { page, pressButton, t } = context;
   await openSystemImages(context);
   await selectSizeFilter(context, sizeLabel);
-  await pressCell(context, cellIndex);
+  await locateCell(context, cellIndex).click();
   await pressButton(t('library.actions.duplicate'));
   await page
     .getByRole('radio', { name: t('library.segments.own'), checked: true })
@@ -57,7 +48,7 @@ async function captureSystemImages(context: ScenarioContext): Promise<void> {
   await openTab('Library');
   await openSystemImages(context);
   await captureScreen('grid');
-  await pressCell(context, 4);
+  await locateCell(context, 4).click();
   await captureScreen('preview');
   await pressButton(t('common.close'));
   await selectSizeFilter(context, '96×48');
@@ -81,8 +72,11 @@ async function captureOwnAnimations(context: ScenarioContext): Promise<void> {
   await selectSizeFilter(context, '96×48');
   await captureScreen('hidden-by-filter');
   await pressButton(t('library.sizeFilter.showAll'));
-  await pressCell(context, 0, LONG_PRESS_MS);
+  await locateCell(context, 0).hover();
+  await context.page.mouse.down();
+  await context.page.getByRole('dialog').waitFor();
   await captureScreen('menu');
+  await context.page.mouse.up();
   await pressButton(t('library.actions.rename'));
   await fillField(
     context,
