@@ -1,14 +1,7 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 import type { Language } from '../shared/types/language';
-import editorEn from './locales/editor.en.json';
-import editorNl from './locales/editor.nl.json';
-import coreEn from './locales/en.json';
-import libraryEn from './locales/library.en.json';
-import libraryNl from './locales/library.nl.json';
-import coreNl from './locales/nl.json';
-
-const en = { ...coreEn, ...libraryEn, ...editorEn };
-const nl = { ...coreNl, ...libraryNl, ...editorNl };
+import en from './locales/en.json';
+import nl from './locales/nl.json';
 
 type Resources = { translation: typeof en };
 

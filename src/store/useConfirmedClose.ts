@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from './useAppStore';
 
-/** Returns a close handler that asks before it discards typed text. */
+/** Returns a close handler that asks before it discards the user's input. */
 export function useConfirmedClose(
-  hasTypedText: boolean,
+  hasInput: boolean,
   onClose: () => void,
 ): () => Promise<void> {
   const { t } = useTranslation();
@@ -14,9 +14,9 @@ export function useConfirmedClose(
 
   return async () => {
     const canClose =
-      !hasTypedText ||
+      !hasInput ||
       (await requestConfirmation({
-        title: t('library.discardTypedText'),
+        title: t('common.discardQuestion'),
         confirmLabel: t('common.discard'),
         isDestructive: true,
       }));
