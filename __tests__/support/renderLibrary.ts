@@ -4,7 +4,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { SheetPanel } from '../../src/shared/components/SheetPanel';
-import { countLitPixels } from '../../src/shared/utils/contentSummary';
+import { countEncodedLitPixels } from '../../src/shared/utils/contentSummary';
 import { applyChange, openTab, renderSignedInApp } from './renderApp';
 
 export function saveAnimations(app, contents) {
@@ -35,7 +35,7 @@ export function longPressCell(label) {
 /** Returns the number of lit pixels in the open sheet's preview. */
 export function countPreviewPixels() {
   const sheet = screen.UNSAFE_getByType(SheetPanel);
-  return countLitPixels(
+  return countEncodedLitPixels(
     sheet.find(node => typeof node.props.pixels === 'string').props.pixels,
   );
 }

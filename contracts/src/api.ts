@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { plateSchema } from './plate';
 
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 export const MAX_PASSWORD_LENGTH = 256;
 export const SESSION_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 const MAX_REPORT_AGE_MS = 365 * 24 * 60 * 60 * 1000;

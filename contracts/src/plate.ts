@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const PLATE_CHARACTER_COUNT = 6;
-export const MAX_PLATE_INPUT_LENGTH = 64;
+const MAX_PLATE_INPUT_LENGTH = 64;
 
 /** The issue messages of `plateSchema`. The app uses them as translation keys. */
 export type PlateErrorCode = 'invalidCharacter' | 'invalidLength';

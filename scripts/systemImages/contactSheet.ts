@@ -1,13 +1,10 @@
 import { Resvg } from '@resvg/resvg-js';
 import { colors } from '../../src/shared/constants/theme';
-import type { FrameSequence } from '../../src/shared/types/animation';
 import type { Catalogue, SystemImage } from '../../src/shared/types/catalogue';
-import { type Bitmap, decodeBitmap } from '../../src/shared/utils/bitmap';
+import { decodeBitmap } from '../../src/shared/utils/bitmap';
 import { createBitmapPath } from '../../src/shared/utils/bitmapPath';
-import {
-  countLitPixels,
-  cropBitmap,
-} from '../../src/shared/utils/bitmapTransforms';
+import { cropBitmap } from '../../src/shared/utils/bitmapTransforms';
+import { findThumbnailPixels } from '../../src/shared/utils/contentSummary';
 import { renderTextLine } from '../../src/shared/utils/text/textLayout';
 
 const COLUMN_COUNT = 4;
@@ -19,12 +16,6 @@ const CELL_PADDING = 8;
 const LABEL_HEIGHT = 10;
 const LABEL_TEXT_HEIGHT = 8;
 const PANEL_GAP = 4;
-
-function getBrightestFrame(variant: FrameSequence): Bitmap {
-  return variant.frames
-    .map(frame => decodeBitmap(frame.pixels, variant))
-    .sort((first, second) => countLitPixels(second) - countLitPixels(first))[0];
-}
 
 function createCellSvg(image: SystemImage): string {
   const name = renderTextLine(image.names.en.toUpperCase(), LABEL_TEXT_HEIGHT);
@@ -40,7 +31,7 @@ function createCellSvg(image: SystemImage): string {
   for (const variant of image.variants) {
     svg += `<g transform="translate(${x} ${LABEL_HEIGHT})">
       <rect width="${variant.width}" height="${variant.height}" fill="${colors.ledPanel}"/>
-      <path d="${createBitmapPath(getBrightestFrame(variant))}" stroke="${colors.ledLit}"/>
+      <path d="${createBitmapPath(decodeBitmap(findThumbnailPixels(variant.frames), variant))}" stroke="${colors.ledLit}"/>
     </g>`;
     x += variant.width + PANEL_GAP;
   }

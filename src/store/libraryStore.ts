@@ -15,7 +15,7 @@ import {
   isNameTaken,
   normalizeName,
 } from '../shared/utils/animationName';
-import { countLitPixels } from '../shared/utils/contentSummary';
+import { countEncodedLitPixels } from '../shared/utils/contentSummary';
 import { createTaskQueue } from '../shared/utils/taskQueue';
 import type { FeedbackStore } from './feedbackStore';
 import { observeStore } from './observeStore';
@@ -164,7 +164,7 @@ export function createLibraryStore({
     if (isNameTaken(name, listNames(remainingIndex))) {
       return { outcome: 'duplicateName' };
     }
-    if (frames.length === 1 && countLitPixels(frames[0].pixels) === 0) {
+    if (frames.length === 1 && countEncodedLitPixels(frames[0].pixels) === 0) {
       return { outcome: 'blankFrame' };
     }
     const storedAnimation = await repository.readAnimation(id);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { countLitPixels } from '../../../src/shared/utils/contentSummary';
+import { countEncodedLitPixels } from '../../../src/shared/utils/contentSummary';
 import { createContent } from '../../support/animations';
 import {
   advanceScreen,
@@ -127,7 +127,7 @@ describe('quick text', () => {
 
     const { name, frames } = getDisplayedContent(app);
     expect(name).toBe('RITSEN');
-    expect(countLitPixels(frames[0].pixels)).toBe(previewLitCount);
+    expect(countEncodedLitPixels(frames[0].pixels)).toBe(previewLitCount);
   });
 
   it.each([

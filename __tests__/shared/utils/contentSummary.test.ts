@@ -1,19 +1,19 @@
 import fc from 'fast-check';
 import { encodeBase64 } from '../../../src/shared/utils/base64';
 import {
-  countLitPixels,
+  countEncodedLitPixels,
   searchSummaries,
   summarizeContent,
 } from '../../../src/shared/utils/contentSummary';
 import { createContent, createPixels } from '../../support/animations';
 
-describe('countLitPixels', () => {
+describe('countEncodedLitPixels', () => {
   it('counts the set bits of any bitmap', () => {
     fc.assert(
       fc.property(fc.uint8Array({ minLength: 256, maxLength: 288 }), bytes => {
         const bits = Array.from(bytes, byte => byte.toString(2)).join('');
 
-        expect(countLitPixels(encodeBase64(bytes))).toBe(
+        expect(countEncodedLitPixels(encodeBase64(bytes))).toBe(
           bits.replaceAll('0', '').length,
         );
       }),

@@ -31,7 +31,12 @@ export function SegmentedControl<Value extends string>({
           ]}
         >
           {option.value === value && <Icon name="check" size={18} />}
-          <AppText variant="smallStrong" style={styles.label}>
+          <AppText
+            variant="smallStrong"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.label}
+          >
             {option.label}
           </AppText>
         </Touchable>

@@ -1,4 +1,4 @@
-import type { ContentSummary, DisplayContent } from '../types/animation';
+import type { ContentSummary, DisplayContent, Frame } from '../types/animation';
 import { normalizeName } from './animationName';
 
 const BASE64_ALPHABET =
@@ -10,7 +10,7 @@ const SET_BIT_COUNTS = Uint8Array.from({ length: 128 }, (_, characterCode) => {
   return Math.max(value, 0).toString(2).replace(/0/g, '').length;
 });
 
-export function countLitPixels(pixels: string): number {
+export function countEncodedLitPixels(pixels: string): number {
   let litCount = 0;
   for (let index = 0; index < pixels.length; index++) {
     litCount += SET_BIT_COUNTS[pixels.charCodeAt(index)];
@@ -19,18 +19,22 @@ export function countLitPixels(pixels: string): number {
 }
 
 /** The thumbnail is the first frame with the most lit pixels. */
+export function findThumbnailPixels(frames: Frame[]): string {
+  const counts = frames.map(frame => countEncodedLitPixels(frame.pixels));
+  return frames[counts.indexOf(Math.max(...counts))].pixels;
+}
+
 export function summarizeContent(
   { id, name, width, height, frames }: DisplayContent,
   { isSystem }: Pick<ContentSummary, 'isSystem'>,
 ): ContentSummary {
-  const litCounts = frames.map(frame => countLitPixels(frame.pixels));
   return {
     id,
     name,
     width,
     height,
     frameCount: frames.length,
-    thumbnailPixels: frames[litCounts.indexOf(Math.max(...litCounts))].pixels,
+    thumbnailPixels: findThumbnailPixels(frames),
     isSystem,
   };
 }

@@ -1,3 +1,5 @@
+import { noop } from 'rxjs';
+
 export type EnqueueTask = <Result>(
   task: () => Promise<Result>,
 ) => Promise<Result>;
@@ -6,8 +8,9 @@ export type EnqueueTask = <Result>(
 export function createTaskQueue(): EnqueueTask {
   let lastTask: Promise<unknown> = Promise.resolve();
   return task => {
-    const result = lastTask.then(task, task);
-    lastTask = result;
+    const result = lastTask.then(task);
+    // The queue does not retain the result, which can be a whole animation.
+    lastTask = result.then(noop, noop);
     return result;
   };
 }

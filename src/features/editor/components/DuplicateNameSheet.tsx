@@ -1,18 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { Sheet } from '../../../shared/components/Sheet';
-import { MAX_NAME_LENGTH } from '../../../shared/types/animation';
-import {
-  createNameSchema,
-  findFreeName,
-} from '../../../shared/utils/animationName';
+import { findFreeName } from '../../../shared/utils/animationName';
 import { useAppStore } from '../../../store/useAppStore';
+import { useNameForm } from '../../../store/useNameForm';
 import { useEditorStore } from '../hooks/useEditorStore';
 
 interface DuplicateNameSheetProps {
@@ -25,17 +19,13 @@ export function DuplicateNameSheet({
 }: DuplicateNameSheetProps): ReactElement {
   const { t } = useTranslation();
   const summaries = useAppStore('library', state => state.summaries);
+  const animationId = useEditorStore(state => state.animationId);
   const name = useEditorStore(state => state.name);
   const setSaveState = useEditorStore(state => state.setSaveState);
   const takenNames = (summaries ?? []).map(summary => summary.name);
-  const nameSchema = createNameSchema(takenNames, {
-    empty: t('library.name.empty'),
-    tooLong: t('library.name.tooLong', { maxLength: MAX_NAME_LENGTH }),
-    duplicate: t('library.saveErrors.duplicateName'),
-  });
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: { name: findFreeName(name, takenNames) },
-    resolver: zodResolver(z.object({ name: nameSchema })),
+  const { control, handleSubmit, formState } = useNameForm({
+    id: animationId,
+    name: findFreeName(name, takenNames),
   });
 
   const submitName = handleSubmit(values => onRename(values.name));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../types/services';
+import { createTaskQueue, type EnqueueTask } from '../../utils/taskQueue';
 
 const SCHEMA_VERSION = 1;
 const BACKUP_KEY_PREFIX = 'unreadable/';
@@ -28,22 +29,15 @@ export function createRecordStorage(
   onUnreadableRecord: (key: string) => void,
 ): RecordStorage {
   const unreadableKeys = new Set<string>();
-  const lastOperationByKey = new Map<string, Promise<unknown>>();
+  const queuesByKey = new Map<string, EnqueueTask>();
 
-  async function enqueueOperation<Result>(
+  function enqueueOperation<Result>(
     key: string,
     operation: () => Promise<Result>,
   ): Promise<Result> {
-    const previousOperation = lastOperationByKey.get(key) ?? Promise.resolve();
-    const currentOperation = previousOperation.then(operation, operation);
-    lastOperationByKey.set(key, currentOperation);
-    try {
-      return await currentOperation;
-    } finally {
-      if (lastOperationByKey.get(key) === currentOperation) {
-        lastOperationByKey.delete(key);
-      }
-    }
+    const enqueueTask = queuesByKey.get(key) ?? createTaskQueue();
+    queuesByKey.set(key, enqueueTask);
+    return enqueueTask(operation);
   }
 
   /** Copies an unreadable record to a backup key before its own key is reused. */

@@ -1,3 +1,4 @@
+import { splitGraphemes } from '../graphemes';
 import { hasGlyph } from './fonts';
 
 const REPLACEMENTS: readonly [pattern: RegExp, replacement: string][] = [
@@ -25,10 +26,6 @@ const REPLACEMENTS: readonly [pattern: RegExp, replacement: string][] = [
   [/ ?\n ?/g, '\n'],
 ];
 
-// A flag, or one code point with its accents, emoji modifiers and joined emoji. Hermes has no Intl.Segmenter.
-const GRAPHEME_PATTERN =
-  /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\u0300-\u036f]|\ufe0f|\u20e3|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}]|\u200d.)*/gu;
-
 /** Returns trimmed NFC text with plain punctuation, whose only whitespace is single spaces and `\n`. */
 export function normalizeText(text: string): string {
   return REPLACEMENTS.reduce(
@@ -39,6 +36,7 @@ export function normalizeText(text: string): string {
 
 /** Returns the first grapheme of `normalizedText` that the fonts cannot draw. */
 export function findMissingGlyph(normalizedText: string): string | null {
-  const graphemes = normalizedText.match(GRAPHEME_PATTERN);
-  return graphemes?.find(grapheme => !hasGlyph(grapheme)) ?? null;
+  return (
+    splitGraphemes(normalizedText).find(grapheme => !hasGlyph(grapheme)) ?? null
+  );
 }
