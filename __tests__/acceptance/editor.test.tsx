@@ -5,19 +5,18 @@ import {
   openNewAnimation,
   openSavedAnimation,
   readSavedFrames,
-} from '../features/editor/support/renderEditor';
+} from '../features/editor/support/editorScreen';
 import { listLitPixels } from '../features/editor/support/testEditor';
 import { createContent } from '../support/animations';
+import { listCellLabels, renderLibrary } from '../support/libraryScreen';
+import { renderConnectedApp, renderSignedInApp } from '../support/renderApp';
 import {
-  advanceScreen,
+  advanceTimeAndRender,
   chooseContent,
   openTab,
   pressButton,
-  renderConnectedApp,
-  renderSignedInApp,
   selectOption,
-} from '../support/renderApp';
-import { listCellLabels, renderLibrary } from '../support/renderLibrary';
+} from '../support/screenActions';
 
 /** Ends on Library. */
 async function createArrowAnimation() {
@@ -81,7 +80,7 @@ describe('with "Arrow L" chosen for a 48×48 display', () => {
     expect(
       screen.getByRole('progressbar', { name: 'Sending Arrow L' }),
     ).toBeOnTheScreen();
-    await advanceScreen(1000);
+    await advanceTimeAndRender(1000);
 
     expect(app.stores.display.getState().uploadProgress).toBe(1);
     expect(screen.queryByRole('progressbar')).toBeNull();

@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createContent } from '../support/animations';
 import {
-  pressButton,
-  renderConnectedApp,
-  typeText,
-} from '../support/renderApp';
-import {
   listCellLabels,
   renderLibrary,
   saveAnimations,
-} from '../support/renderLibrary';
+} from '../support/libraryScreen';
+import { renderConnectedApp } from '../support/renderApp';
+import { pressButton, typeText } from '../support/screenActions';
 
 it('check 1: My animations shows the empty message after a fresh install', async () => {
   await renderLibrary();

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { ADMIN, createSignedInApp } from '../support/createTestApp';
+import { renderApp, renderConnectedApp } from '../support/renderApp';
 import {
-  advanceScreen,
+  advanceTimeAndRender,
   applyChange,
   chooseContent,
   openTab,
   pressButton,
-  renderApp,
-  renderConnectedApp,
   selectOption,
   typeText,
-} from '../support/renderApp';
+} from '../support/screenActions';
 import { getSystemImage } from '../support/systemImages';
 
 describe('check 6, with a system image', () => {
@@ -62,7 +61,7 @@ it('check 8: shows the timeout toast within 6 s and leaves amber off', async () 
   controller.setMode('neverAcknowledge');
 
   await pressButton('Amber', 'switch');
-  await advanceScreen(5500);
+  await advanceTimeAndRender(5500);
 
   expect(screen.getByText('No response from vehicle')).toBeOnTheScreen();
   expect(

@@ -1,17 +1,13 @@
 import { v7 as createUuid } from 'uuid';
-import {
-  AMBER_ON,
-  getLogEntries,
-  getToast,
-  RAISE,
-  sendCommand,
-} from '../support/appActions';
+import { AMBER_ON, RAISE } from '../support/commands';
 import {
   ADMIN,
   createConnectedApp,
   restartApp,
   signIn,
 } from '../support/createTestApp';
+import { sendCommand } from '../support/storeActions';
+import { getLogEntries, getToast } from '../support/storeQueries';
 
 function addEntries({ stores }, entryCount) {
   const controller = stores.connection.getState().lastUsedController;

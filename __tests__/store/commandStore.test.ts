@@ -1,12 +1,7 @@
-import {
-  AMBER_ON,
-  BLANK,
-  getLogEntries,
-  getToast,
-  RAISE,
-  sendCommand,
-} from '../support/appActions';
+import { AMBER_ON, BLANK, RAISE } from '../support/commands';
 import { advanceTime, createConnectedApp } from '../support/createTestApp';
+import { sendCommand } from '../support/storeActions';
+import { getLogEntries, getToast } from '../support/storeQueries';
 import { getSystemImage } from '../support/systemImages';
 
 it.each([

@@ -1,3 +1,4 @@
+import { recordCallTimes } from '../support/clock';
 import {
   advanceTime,
   connectVehicle,
@@ -5,22 +6,7 @@ import {
   createSignedInApp,
   restartApp,
 } from '../support/createTestApp';
-
-function getConnection(app) {
-  return app.stores.connection.getState();
-}
-
-/** Returns a list that receives the time of each connection attempt, in ms from now. */
-function recordAttemptTimes({ bleTransport }) {
-  const startMs = Date.now();
-  const attemptTimes = [];
-  const { connect } = bleTransport;
-  jest.spyOn(bleTransport, 'connect').mockImplementation(deviceId => {
-    attemptTimes.push(Date.now() - startMs);
-    return connect(deviceId);
-  });
-  return attemptTimes;
-}
+import { getConnection } from '../support/storeQueries';
 
 it('reads the display size, firmware and plate at connect', async () => {
   const app = await createSignedInApp();
@@ -43,11 +29,11 @@ it('remembers the last used controller after a restart', async () => {
 
 it('connects once on a double tap', async () => {
   const app = await createSignedInApp();
-  const attemptTimes = recordAttemptTimes(app);
+  const attemptTimesMs = recordCallTimes(app.bleTransport, 'connect');
 
   await Promise.all([connectVehicle(app), connectVehicle(app)]);
 
-  expect(attemptTimes).toHaveLength(1);
+  expect(attemptTimesMs).toHaveLength(1);
 });
 
 it('closes the first connection when another vehicle is chosen', async () => {
@@ -73,12 +59,12 @@ it('fails a first attempt without retrying', async () => {
 describe('a lost link', () => {
   it('is retried 3 times, 2 s apart', async () => {
     const app = await createConnectedApp();
-    const attemptTimes = recordAttemptTimes(app);
+    const attemptTimesMs = recordCallTimes(app.bleTransport, 'connect');
 
     app.controller.setMode('drop');
     await advanceTime(60_000);
 
-    expect(attemptTimes).toEqual([2000, 4000, 6000]);
+    expect(attemptTimesMs).toEqual([2000, 4000, 6000]);
   });
 
   it('is restored when the controller returns before the last retry', async () => {
@@ -96,17 +82,17 @@ describe('a lost link', () => {
     const app = await createConnectedApp();
     app.bleTransport.disconnectAll();
     await advanceTime(2100);
-    const attemptTimes = recordAttemptTimes(app);
+    const attemptTimesMs = recordCallTimes(app.bleTransport, 'connect');
 
     app.controller.setMode('drop');
     await advanceTime(60_000);
 
-    expect(attemptTimes).toHaveLength(3);
+    expect(attemptTimesMs).toHaveLength(3);
   });
 
   it('is retried only once the app is in the foreground', async () => {
     const app = await createConnectedApp();
-    const attemptTimes = recordAttemptTimes(app);
+    const attemptTimesMs = recordCallTimes(app.bleTransport, 'connect');
     app.device.isForeground$.next(false);
     app.bleTransport.disconnectAll();
     await advanceTime(60_000);
@@ -114,6 +100,6 @@ describe('a lost link', () => {
     app.device.isForeground$.next(true);
     await advanceTime(10_000);
 
-    expect(attemptTimes).toEqual([62_000]);
+    expect(attemptTimesMs).toEqual([62_000]);
   });
 });

@@ -1,17 +1,16 @@
-import {
-  advanceClockByDays,
-  AMBER_ON,
-  resumeApp,
-  sendCommand,
-} from '../support/appActions';
+import { advanceClockByDays } from '../support/clock';
+import { AMBER_ON } from '../support/commands';
 import {
   advanceTime,
   connectVehicle,
   createSignedInApp,
   createTestApp,
   restartApp,
+  resumeApp,
   signIn,
 } from '../support/createTestApp';
+import { sendCommand } from '../support/storeActions';
+import { getConnection } from '../support/storeQueries';
 
 const LOSSES = [
   ['keychain entry', app => app.keychain.removePrivateKey()],
@@ -21,10 +20,6 @@ const LOSSES = [
     app => app.keychain.setPrivateKey('11'.repeat(32)),
   ],
 ];
-
-function getConnection(app) {
-  return app.stores.connection.getState();
-}
 
 it('commands a vehicle after 6 days without a backend', async () => {
   const firstApp = await createSignedInApp();

@@ -1,10 +1,10 @@
-import { dropAllPackets } from '../support/appActions';
 import {
   advanceTime,
   connectVehicle,
   createConnectedApp,
   createSignedInApp,
 } from '../support/createTestApp';
+import { dropAllPackets } from '../support/packetFaults';
 import { getSystemImage } from '../support/systemImages';
 
 function getDisplay(app) {

@@ -4,6 +4,7 @@ import {
   connectVehicle,
   createConnectedApp,
 } from '../support/createTestApp';
+import { resolveAfter } from '../support/promises';
 
 it('records the plate at the backend', async () => {
   const app = await createConnectedApp({ account: ADMIN });
@@ -35,7 +36,7 @@ it('does not send the plate to a vehicle that was connected during the backend c
   jest
     .spyOn(app.backendClient, 'putPlate')
     .mockImplementation(async (...parameters) => {
-      await new Promise(resolve => setTimeout(resolve, 1000));
+      await resolveAfter(1000);
       return putPlate(...parameters);
     });
 

@@ -1,9 +1,10 @@
-import { BLANK, sendCommand, STOP } from '../support/appActions';
+import { BLANK, STOP } from '../support/commands';
 import {
   advanceTime,
   connectVehicle,
   createConnectedApp,
 } from '../support/createTestApp';
+import { sendCommand } from '../support/storeActions';
 import { getSystemImage } from '../support/systemImages';
 
 function createSteps(content = getSystemImage('pass-left')) {

@@ -1,9 +1,4 @@
-import {
-  advanceClockByDays,
-  getLogEntries,
-  getToast,
-  saveIncidentStatus,
-} from '../support/appActions';
+import { advanceClockByDays } from '../support/clock';
 import {
   ADMIN,
   advanceTime,
@@ -11,6 +6,8 @@ import {
   restartApp,
   signIn,
 } from '../support/createTestApp';
+import { saveIncidentStatus } from '../support/storeActions';
+import { getLogEntries, getToast } from '../support/storeQueries';
 
 function getRecordedStatuses(app) {
   return app.backend.getChanges().map(change => change.incidentStatus);

@@ -1,16 +1,14 @@
-import {
-  advanceClockByDays,
-  RAISE,
-  resumeApp,
-  sendCommand,
-} from '../support/appActions';
+import { advanceClockByDays, DAY_MS } from '../support/clock';
+import { RAISE } from '../support/commands';
 import {
   advanceTime,
   createConnectedApp,
   createSignedInApp,
   INSPECTOR,
   restartApp,
+  resumeApp,
 } from '../support/createTestApp';
+import { sendCommand } from '../support/storeActions';
 
 function getSession(app) {
   return app.stores.session.getState().session;
@@ -98,7 +96,7 @@ describe('expiry', () => {
   it('ends the session when its token expires while the app is open', async () => {
     const app = await createSignedInApp();
 
-    await advanceTime(7 * 24 * 60 * 60 * 1000);
+    await advanceTime(7 * DAY_MS);
 
     expect(getSession(app)).toBeNull();
   });

@@ -1,9 +1,10 @@
-import { dropAllPackets, resumeApp } from '../support/appActions';
 import {
   advanceTime,
   createConnectedApp,
   restartApp,
+  resumeApp,
 } from '../support/createTestApp';
+import { dropAllPackets } from '../support/packetFaults';
 
 function getStatus(app) {
   return app.stores.status.getState();

@@ -1,16 +1,17 @@
 import { createFakeServices } from '../../dev/createFakeServices';
 import testAccounts from '../../dev/testAccounts.json';
 import { createStores } from '../../src/store/createStores';
+import { dropAllPackets } from './packetFaults';
 
 export const INSPECTOR = testAccounts.find(account => !account.isAdmin);
 export const ADMIN = testAccounts.find(account => account.isAdmin);
 
 /** Long enough for any exchange with the fakes, and shorter than any timeout. */
-const SETTLE_MS = 100;
+const DEFAULT_ADVANCE_MS = 100;
 
 afterEach(() => jest.clearAllTimers());
 
-export function advanceTime(durationMs = SETTLE_MS) {
+export function advanceTime(durationMs = DEFAULT_ADVANCE_MS) {
   return jest.advanceTimersByTimeAsync(durationMs);
 }
 
@@ -59,9 +60,16 @@ export async function createConnectedApp(options = {}) {
   return app;
 }
 
+/** Moves the app to the background and back to the foreground. */
+export async function resumeApp(app) {
+  app.device.isForeground$.next(false);
+  app.device.isForeground$.next(true);
+  await advanceTime();
+}
+
 /** Stops everything that `app` has running, as when the system kills its process. */
-export function killApp(app) {
-  app.bleTransport.setFaultInjector(() => ({ type: 'drop' }));
+function killApp(app) {
+  dropAllPackets(app);
   // clearAllTimers also resets the fake clock.
   const nowMs = Date.now();
   jest.clearAllTimers();

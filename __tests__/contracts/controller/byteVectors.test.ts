@@ -13,8 +13,8 @@ import {
 import { createFakeControllers } from '../../../dev/controller/fakeFleet';
 import { REASON_CODES } from '../../../src/shared/services/controller/reasonCodes';
 import { prepareUpload } from '../../../src/shared/services/controller/uploadPayload';
-import { STOP } from '../../shared/services/controller/support/fixtures';
 import { connectClient } from '../../shared/services/controller/support/testLink';
+import { STOP } from '../../support/commands';
 import { BYTE_VECTORS } from './byteVectors';
 
 const NONCE = hexToBytes('000102030405060708090a0b0c0d0e0f');

@@ -3,13 +3,13 @@ import { createDevCredentials } from '../../../dev/controller/devCredentials';
 import { createFakeControllers } from '../../../dev/controller/fakeFleet';
 import { encodeUploadPayload } from '../../../src/shared/services/controller/uploadPayload';
 import {
-  AMBER_ON,
   createNoiseContent,
   SOLID_CONTENT,
 } from '../../shared/services/controller/support/fixtures';
+import { DAY_MS } from '../../support/clock';
+import { AMBER_ON } from '../../support/commands';
 import {
   AMBER_BODY,
-  DAY_MS,
   OTHER_PRIVATE_KEY,
   PLATE_BODY,
   RAISE_BODY,

@@ -1,18 +1,12 @@
 import { firstValueFrom } from 'rxjs';
 import { createFakeControllers } from '../../../dev/controller/fakeFleet';
 import {
-  AMBER_ON,
   createCatalogue,
-  LOWER,
-  OK,
-  RAISE,
-  createRefusal,
   SOLID_CONTENT,
 } from '../../shared/services/controller/support/fixtures';
-import {
-  advanceTime,
-  connectClient,
-} from '../../shared/services/controller/support/testLink';
+import { connectClient } from '../../shared/services/controller/support/testLink';
+import { AMBER_ON, LOWER, RAISE } from '../../support/commands';
+import { createRefusal, OK } from '../../support/outcomes';
 
 describe('mast', () => {
   it.each([
@@ -60,7 +54,7 @@ describe('mast', () => {
     await client.sendCommand(RAISE);
 
     transport.disconnectAll();
-    await advanceTime(4000);
+    await jest.advanceTimersByTimeAsync(4000);
 
     expect(controller.getState().mastPositionPercent).toBe(100);
   });
@@ -81,7 +75,7 @@ describe('mast', () => {
       controller.updateState({ ...changes, mastPositionPercent: 50 });
 
       await client.sendCommand(LOWER);
-      await advanceTime(2000);
+      await jest.advanceTimersByTimeAsync(2000);
 
       expect(controller.getState().mastState).toBe('down');
     },
@@ -107,7 +101,7 @@ describe('modes', () => {
 
     link.client.sendCommand(AMBER_ON);
     link.showContent(SOLID_CONTENT);
-    await advanceTime(5000);
+    await jest.advanceTimersByTimeAsync(5000);
 
     expect(link.controller.executedCommands).toEqual([]);
   });

@@ -2,7 +2,8 @@ import { ed25519 } from '@noble/curves/ed25519.js';
 import { createDevCredentials } from '../../../dev/controller/devCredentials';
 import { createFakeControllers } from '../../../dev/controller/fakeFleet';
 import { DEV_GRANT_PUBLIC_KEY } from '../../../dev/controller/signingKeys';
-import { AMBER_BODY, DAY_MS, OTHER_PRIVATE_KEY } from './support/fixtures';
+import { DAY_MS } from '../../support/clock';
+import { AMBER_BODY, OTHER_PRIVATE_KEY } from './support/fixtures';
 import {
   openAuthorizedConnection,
   openRawConnection,

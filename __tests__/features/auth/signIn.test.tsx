@@ -1,23 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { createTestApp, INSPECTOR } from '../../support/createTestApp';
 import {
-  advanceScreen,
-  applyChange,
-  pressButton,
   renderApp,
   renderRestartedApp,
   renderSignedInApp,
-  typeText,
 } from '../../support/renderApp';
+import {
+  advanceTimeAndRender,
+  applyChange,
+  pressButton,
+  submitCredentials,
+} from '../../support/screenActions';
 
 async function renderSignIn(options = {}) {
   return renderApp(await createTestApp(options));
-}
-
-async function submitCredentials({ email, password }) {
-  await typeText('E-mail', email);
-  await typeText('Password', password);
-  await pressButton('Sign in');
 }
 
 it('opens Vehicles, ignoring case and outer spaces in the e-mail address', async () => {
@@ -64,7 +60,7 @@ it.each([
   backend.setMode(mode);
 
   await submitCredentials(INSPECTOR);
-  await advanceScreen(9900);
+  await advanceTimeAndRender(9900);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import {
-  advanceScreen,
+  renderConnectedApp,
+  renderVehicleInState,
+} from '../../support/renderApp';
+import {
+  advanceTimeAndRender,
   answerAlert,
   applyChange,
   chooseContent,
   getOpenAlert,
   openTab,
   pressButton,
-  renderConnectedApp,
-  renderVehicleInState,
-} from '../../support/renderApp';
+} from '../../support/screenActions';
 import { getSystemImage } from '../../support/systemImages';
 
 describe('a raised mast with the parking brake off', () => {
@@ -35,7 +37,7 @@ describe('a raised mast with the parking brake off', () => {
   it('vibrates at once and every 10 s', async () => {
     const { device } = await renderVehicleInState(UNSECURED);
 
-    await advanceScreen(10_100);
+    await advanceTimeAndRender(10_100);
 
     expect(device.haptics).toEqual(['alarm', 'alarm']);
   });

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { dropAllPackets } from '../../support/appActions';
+import { dropAllPackets } from '../../support/packetFaults';
+import { renderConnectedApp, renderSignedInApp } from '../../support/renderApp';
 import {
-  advanceScreen,
+  advanceTimeAndRender,
   applyChange,
   openTab,
   pressButton,
-  renderConnectedApp,
-  renderSignedInApp,
-} from '../../support/renderApp';
+} from '../../support/screenActions';
 
 async function renderLostConnection() {
   const app = await renderConnectedApp();
@@ -37,7 +36,7 @@ it('shows the plate, the connection state and the status time', async () => {
 it('labels a status of 15 s old as stale', async () => {
   dropAllPackets(await renderConnectedApp());
 
-  await advanceScreen(15_000);
+  await advanceTimeAndRender(15_000);
 
   expect(screen.getByText(/^Stale/)).toBeOnTheScreen();
 });
@@ -62,7 +61,7 @@ describe('a lost connection', () => {
   it('falls back to Vehicles after the last retry', async () => {
     await renderLostConnection();
 
-    await advanceScreen(6000);
+    await advanceTimeAndRender(6000);
 
     expect(screen.getByRole('tab', { name: 'Vehicles' })).toBeSelected();
   });
@@ -71,7 +70,7 @@ describe('a lost connection', () => {
     const { controller } = await renderLostConnection();
 
     controller.setMode('acknowledge');
-    await advanceScreen(2000);
+    await advanceTimeAndRender(2000);
 
     expect(screen.getByRole('switch', { name: 'Amber' })).toBeEnabled();
   });

@@ -2,18 +2,18 @@ import { screen } from '@testing-library/react-native';
 import { countEncodedLitPixels } from '../../../src/shared/utils/contentSummary';
 import { createContent } from '../../support/animations';
 import {
-  advanceScreen,
-  applyChange,
-  chooseContent,
-  pressButton,
-  renderConnectedApp,
-  typeText,
-} from '../../support/renderApp';
-import {
   countPreviewPixels,
   listCellLabels,
   saveAnimations,
-} from '../../support/renderLibrary';
+} from '../../support/libraryScreen';
+import { renderConnectedApp } from '../../support/renderApp';
+import {
+  advanceTimeAndRender,
+  applyChange,
+  chooseContent,
+  pressButton,
+  typeText,
+} from '../../support/screenActions';
 
 const DETOUR = createContent('Detour');
 
@@ -149,7 +149,7 @@ describe('quick text', () => {
     );
     const firstPhaseLitCount = countPreviewPixels();
 
-    await advanceScreen(2000);
+    await advanceTimeAndRender(2000);
 
     expect(countPreviewPixels()).not.toBe(firstPhaseLitCount);
   });

@@ -2,14 +2,14 @@ import { screen, within } from '@testing-library/react-native';
 import { colors } from '../../../src/shared/constants/theme';
 import { decodeBitmap } from '../../../src/shared/utils/bitmap';
 import { createBitmapPath } from '../../../src/shared/utils/bitmapPath';
+import { renderConnectedApp } from '../../support/renderApp';
 import {
-  advanceScreen,
+  advanceTimeAndRender,
   applyChange,
   chooseContent,
   openTab,
   pressButton,
-  renderConnectedApp,
-} from '../../support/renderApp';
+} from '../../support/screenActions';
 import { getSystemImage } from '../../support/systemImages';
 
 const ACCIDENT = getSystemImage('accident');
@@ -42,7 +42,7 @@ it('previews what is on the display', async () => {
 it("plays the preview at the content's intervals", async () => {
   await renderWithContent(ACCIDENT);
 
-  await advanceScreen(2000);
+  await advanceTimeAndRender(2000);
 
   expect(getPreviewPath()).toBe(getFramePath(1));
 });
@@ -51,7 +51,7 @@ it('stops playing the preview while another tab is open', async () => {
   await renderWithContent(ACCIDENT);
   await openTab('Settings');
 
-  await advanceScreen(2000);
+  await advanceTimeAndRender(2000);
 
   expect(getPreviewPath()).toBe(getFramePath(0));
 });

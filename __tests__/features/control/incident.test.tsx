@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { renderConnectedApp } from '../../support/renderApp';
 import {
-  advanceScreen,
+  advanceTimeAndRender,
   pressButton,
-  renderConnectedApp,
   selectOption,
-} from '../../support/renderApp';
+} from '../../support/screenActions';
 
 async function saveWorking({
   backendMode = 'accept',
@@ -69,7 +69,7 @@ it("shows the reason of the backend's refusal", async () => {
 it('says that a report is waiting after 5 s of silence', async () => {
   await saveWorking({ backendMode: 'silent' });
 
-  await advanceScreen(5000);
+  await advanceTimeAndRender(5000);
 
   expect(screen.getByText(/^1 report is waiting/)).toBeOnTheScreen();
 });

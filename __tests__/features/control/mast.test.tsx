@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import {
-  advanceScreen,
+  renderConnectedApp,
+  renderVehicleInState,
+} from '../../support/renderApp';
+import {
+  advanceTimeAndRender,
   answerAlert,
   applyChange,
   getOpenAlert,
   pressButton,
-  renderConnectedApp,
-  renderVehicleInState,
-} from '../../support/renderApp';
+} from '../../support/screenActions';
 
 const DOWN = { mastState: 'down', mastPositionPercent: 0 };
 const UP = { mastState: 'up', mastPositionPercent: 100 };
@@ -71,7 +73,7 @@ it('shows the position of a rising mast', async () => {
   const app = await renderConnectedApp();
 
   await moveMast(app, 'Raise');
-  await advanceScreen(2000);
+  await advanceTimeAndRender(2000);
 
   expect(screen.getByText('Rising 50%')).toBeOnTheScreen();
 });
@@ -96,7 +98,7 @@ it.each([
 it('stops without asking', async () => {
   const app = await renderConnectedApp();
   await moveMast(app, 'Raise');
-  await advanceScreen(1000);
+  await advanceTimeAndRender(1000);
 
   await pressButton('Stop');
 

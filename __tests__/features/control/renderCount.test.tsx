@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Card } from '../../../src/shared/components/Card';
+import { renderConnectedApp } from '../../support/renderApp';
 import {
-  advanceScreen,
+  advanceTimeAndRender,
   applyChange,
   openTab,
-  renderConnectedApp,
-} from '../../support/renderApp';
+} from '../../support/screenActions';
 import { getSystemImage } from '../../support/systemImages';
 
 function getCardElements() {
@@ -33,9 +33,11 @@ it.each(['Control', 'Status'])(
       controller.showContent(getSystemImage('lane-closed')),
     );
     await openTab(tabName);
-    await advanceScreen();
+    await advanceTimeAndRender();
 
-    expect(await countRenderedCards(() => advanceScreen(30_000))).toBe(0);
+    expect(await countRenderedCards(() => advanceTimeAndRender(30_000))).toBe(
+      0,
+    );
   },
 );
 

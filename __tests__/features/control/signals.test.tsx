@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
-  pressButton,
   renderConnectedApp,
   renderVehicleInState,
 } from '../../support/renderApp';
+import { pressButton } from '../../support/screenActions';
 
 function getActiveToggles() {
   return screen

@@ -2,19 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { createContent } from '../../support/animations';
 import { INSPECTOR } from '../../support/createTestApp';
 import {
+  listCellLabels,
+  renderLibrary,
+  saveAnimations,
+} from '../../support/libraryScreen';
+import { renderRestartedApp } from '../../support/renderApp';
+import {
   answerAlert,
   applyChange,
   getOpenAlert,
   openTab,
   pressButton,
-  renderRestartedApp,
-  typeText,
-} from '../../support/renderApp';
-import {
-  listCellLabels,
-  renderLibrary,
-  saveAnimations,
-} from '../../support/renderLibrary';
+  submitCredentials,
+} from '../../support/screenActions';
 import {
   countCanvasPixels,
   drawStroke,
@@ -22,7 +22,7 @@ import {
   layOutCanvas,
   openNewAnimation,
   openSavedAnimation,
-} from './support/renderEditor';
+} from './support/editorScreen';
 
 /** Has 6 lit pixels. */
 const SAVED_CONTENT = createContent('Arrow L');
@@ -43,12 +43,6 @@ async function continueDraft() {
 function expireSession() {
   const { session, expireToken } = app.stores.session.getState();
   return applyChange(() => expireToken(session.idToken));
-}
-
-async function signInAgain() {
-  await typeText('E-mail', INSPECTOR.email);
-  await typeText('Password', INSPECTOR.password);
-  await pressButton('Sign in');
 }
 
 describe('after the app is killed', () => {
@@ -152,7 +146,7 @@ describe('session expiry', () => {
 
   it('keeps the last stroke for the next sign-in', async () => {
     await expireSession();
-    await signInAgain();
+    await submitCredentials(INSPECTOR);
 
     await continueDraft();
 
@@ -163,7 +157,7 @@ describe('session expiry', () => {
     await pressButton('Back');
     await expireSession();
     await answerAlert(app, 'Save');
-    await signInAgain();
+    await submitCredentials(INSPECTOR);
 
     await continueDraft();
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createContent } from '../../support/animations';
+import { listCellLabels, saveAnimations } from '../../support/libraryScreen';
+import { renderSignedInApp } from '../../support/renderApp';
 import {
   answerAlert,
   getOpenAlert,
   pressButton,
-  renderSignedInApp,
   selectOption,
-} from '../../support/renderApp';
-import { listCellLabels, saveAnimations } from '../../support/renderLibrary';
+} from '../../support/screenActions';
 import {
   countCanvasPixels,
   drawStroke,
@@ -15,7 +15,7 @@ import {
   openNewAnimation,
   queryCanvas,
   readSavedFrames,
-} from './support/renderEditor';
+} from './support/editorScreen';
 import { listLitPixels } from './support/testEditor';
 
 let app;

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { renderSignedInApp } from '../../support/renderApp';
 import {
-  advanceScreen,
+  advanceTimeAndRender,
   getOpenAlert,
   pressButton,
-  renderSignedInApp,
   selectOption,
   typeText,
-} from '../../support/renderApp';
+} from '../../support/screenActions';
 import { getSystemImage } from '../../support/systemImages';
 import {
   countCanvasPixels,
@@ -16,7 +16,7 @@ import {
   listFrameLabels,
   openNewAnimation,
   readSavedFrames,
-} from './support/renderEditor';
+} from './support/editorScreen';
 import { listLitPixels } from './support/testEditor';
 
 let app;
@@ -167,10 +167,10 @@ describe('with frames of 500 ms and 2 s', () => {
   it('plays each frame for its interval, in a loop', async () => {
     await pressButton('Play');
     const firstCount = countCanvasPixels();
-    await advanceScreen(400);
-    await advanceScreen(1999);
+    await advanceTimeAndRender(400);
+    await advanceTimeAndRender(1999);
     const secondCount = countCanvasPixels();
-    await advanceScreen(1);
+    await advanceTimeAndRender(1);
 
     expect([firstCount, secondCount, countCanvasPixels()]).toEqual([1, 2, 1]);
   });

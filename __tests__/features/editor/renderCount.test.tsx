@@ -9,8 +9,8 @@ import { TimelineBar } from '../../../src/features/editor/components/frames/Time
 import { ToolPanel } from '../../../src/features/editor/components/tools/ToolPanel';
 import { EditorContext } from '../../../src/features/editor/hooks/useEditorStore';
 import { createI18n } from '../../../src/i18n/createI18n';
-import { advanceScreen } from '../../support/renderApp';
-import { emitTouch, layOutCanvas } from './support/renderEditor';
+import { advanceTimeAndRender } from '../../support/screenActions';
+import { emitTouch, layOutCanvas } from './support/editorScreen';
 import { createTestEditor } from './support/testEditor';
 
 /** Returns the number of commits per part of the Editor, counted from after its first layout. */
@@ -38,7 +38,7 @@ async function renderProfiledEditor() {
     </GestureHandlerRootView>,
   );
   layOutCanvas();
-  await advanceScreen();
+  await advanceTimeAndRender();
   return Object.assign(renderCounts, { canvas: 0, controls: 0, frameStrip: 0 });
 }
 

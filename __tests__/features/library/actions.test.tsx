@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { createContent } from '../../support/animations';
 import {
-  advanceScreen,
-  answerAlert,
-  getOpenAlert,
-  openTab,
-  pressButton,
-  renderConnectedApp,
-  selectOption,
-  typeText,
-} from '../../support/renderApp';
-import {
   countPreviewPixels,
   listCellLabels,
   longPressCell,
   renderLibrary,
-} from '../../support/renderLibrary';
+} from '../../support/libraryScreen';
+import { renderConnectedApp } from '../../support/renderApp';
+import {
+  advanceTimeAndRender,
+  answerAlert,
+  getOpenAlert,
+  openTab,
+  pressButton,
+  selectOption,
+  typeText,
+} from '../../support/screenActions';
 import { failWritesAfter } from '../../support/storageFixture';
 
 const DETOUR = createContent('Detour');
@@ -158,7 +158,7 @@ describe('a system image', () => {
     await pressButton(ARROW_LABEL);
     const firstLitCount = countPreviewPixels();
 
-    await advanceScreen(1000);
+    await advanceTimeAndRender(1000);
 
     expect(firstLitCount).toBeGreaterThan(0);
     expect(countPreviewPixels()).toBe(0);

@@ -1,21 +1,23 @@
 import { screen } from '@testing-library/react-native';
 import { createContent } from '../../support/animations';
 import {
+  listCellLabels,
+  renderLibrary,
+  saveAnimations,
+} from '../../support/libraryScreen';
+import {
+  renderConnectedApp,
+  renderRestartedApp,
+  renderSignedInApp,
+} from '../../support/renderApp';
+import {
   answerAlert,
   applyChange,
   openTab,
   pressButton,
-  renderConnectedApp,
-  renderRestartedApp,
-  renderSignedInApp,
   selectOption,
   typeText,
-} from '../../support/renderApp';
-import {
-  listCellLabels,
-  renderLibrary,
-  saveAnimations,
-} from '../../support/renderLibrary';
+} from '../../support/screenActions';
 
 const SQUARE = createContent('Eén strook');
 const WIDE = createContent('Omleiding', { width: 96 });

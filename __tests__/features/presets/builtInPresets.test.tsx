@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import {
-  answerAlert,
-  applyChange,
-  pressButton,
   renderConnectedApp,
   renderVehicleInState,
 } from '../../support/renderApp';
+import {
+  answerAlert,
+  applyChange,
+  pressButton,
+} from '../../support/screenActions';
 import { getSystemImage } from '../../support/systemImages';
 
 async function runPreset(name) {

@@ -1,16 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { createEmptyPreset } from '../../../src/features/presets/utils/presetForm';
 import {
+  renderConnectedApp,
+  renderVehicleInState,
+} from '../../support/renderApp';
+import {
   answerAlert,
   applyChange,
   getOpenAlert,
   openTab,
   pressButton,
-  renderConnectedApp,
-  renderVehicleInState,
   selectOption,
   typeText,
-} from '../../support/renderApp';
+} from '../../support/screenActions';
 import { getSystemImage } from '../../support/systemImages';
 
 function getPresets(app) {

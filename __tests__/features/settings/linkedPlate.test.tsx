@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { ADMIN } from '../../support/createTestApp';
+import { renderConnectedApp } from '../../support/renderApp';
 import {
-  advanceScreen,
+  advanceTimeAndRender,
   openTab,
   pressButton,
-  renderConnectedApp,
   typeText,
-} from '../../support/renderApp';
+} from '../../support/screenActions';
 
 async function sendPlate(
   plate,
@@ -49,7 +49,7 @@ it.each([
   async (backendMode, expectedText) => {
     await sendPlate('ab-12-cd', { backendMode });
 
-    await advanceScreen(5000);
+    await advanceTimeAndRender(5000);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },

@@ -2,14 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { version } from '../../../package.json';
 import { INSPECTOR } from '../../support/createTestApp';
 import {
-  answerAlert,
-  getOpenAlert,
-  openTab,
-  pressButton,
   renderConnectedApp,
   renderRestartedApp,
   renderSignedInApp,
 } from '../../support/renderApp';
+import {
+  answerAlert,
+  getOpenAlert,
+  openTab,
+  pressButton,
+} from '../../support/screenActions';
 
 async function renderSettings() {
   const app = await renderSignedInApp();

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { dropAllPackets } from '../../support/appActions';
+import { dropAllPackets } from '../../support/packetFaults';
 import {
-  applyChange,
-  openTab,
   renderConnectedApp,
   renderRestartedApp,
   renderSignedInApp,
   renderVehicleInState,
 } from '../../support/renderApp';
+import { applyChange, openTab } from '../../support/screenActions';
 
 it('shows the live readings', async () => {
   await renderVehicleInState({ signals: { amber: true, arrow: 'left' } });

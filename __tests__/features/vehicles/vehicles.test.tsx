@@ -1,16 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeController } from '../../../dev/controller/fakeController';
 import { createSignedInApp, createTestApp } from '../../support/createTestApp';
+import { createPendingPromise } from '../../support/promises';
 import {
-  advanceScreen,
-  applyChange,
-  openTab,
-  pressButton,
   renderApp,
   renderConnectedApp,
   renderRestartedApp,
   renderSignedInApp,
 } from '../../support/renderApp';
+import {
+  advanceTimeAndRender,
+  applyChange,
+  openTab,
+  pressButton,
+} from '../../support/screenActions';
 
 async function renderWithoutBluetooth(reason) {
   const app = await createSignedInApp();
@@ -54,7 +57,7 @@ it('pins the last used controller at the top, also when the scan does not find i
 it('shows the empty state when no controller is in range', async () => {
   await renderSignedInApp({ controllers: [] });
 
-  await advanceScreen(3000);
+  await advanceTimeAndRender(3000);
 
   expect(
     screen.getByText(
@@ -110,7 +113,7 @@ describe('Bluetooth availability', () => {
     const app = await createSignedInApp();
     jest
       .spyOn(app.bleTransport, 'requestPermission')
-      .mockReturnValue(new Promise(() => {}));
+      .mockImplementation(createPendingPromise);
     const scan = jest.spyOn(app.bleTransport, 'scan');
 
     await renderApp(app);
@@ -150,7 +153,7 @@ describe('Bluetooth availability', () => {
     bleTransport.setUnavailableReason(null);
 
     await applyChange(() => device.isForeground$.next(true));
-    await advanceScreen(300);
+    await advanceTimeAndRender(300);
 
     expect(getRowLabels()).toHaveLength(3);
   });
@@ -159,7 +162,7 @@ describe('Bluetooth availability', () => {
     const { bleTransport } = await renderWithoutBluetooth('poweredOff');
 
     await applyChange(() => bleTransport.setUnavailableReason(null));
-    await advanceScreen(300);
+    await advanceTimeAndRender(300);
 
     expect(getRowLabels()).toHaveLength(3);
   });

@@ -1,6 +1,6 @@
+import { createPendingPromise } from '../../support/promises';
 import {
   createNativeError,
-  createPendingPromise,
   DEVICE_ID,
   REQUEST_UUID,
   RESPONSE_UUID,

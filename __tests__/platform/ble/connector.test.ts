@@ -1,8 +1,7 @@
+import { createPendingPromise, resolveAfter } from '../../support/promises';
 import {
   createNativeError,
-  createPendingPromise,
   DEVICE_ID,
-  resolveAfter,
   setUpTransport,
 } from '../support/fakeBleManager';
 import { recordObservable } from '../support/recordObservable';

@@ -1,7 +1,7 @@
+import { createPendingPromise } from '../../support/promises';
 import { describeOnPlatform } from '../support/describeOnPlatform';
 import {
   createNativeError,
-  createPendingPromise,
   DEVICE_ID,
   REQUEST_UUID,
   setUpTransport,

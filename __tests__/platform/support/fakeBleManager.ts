@@ -15,14 +15,6 @@ export function createNativeError(errorCode) {
   );
 }
 
-export function createPendingPromise() {
-  return new Promise(() => {});
-}
-
-export function resolveAfter(delayMs) {
-  return new Promise(resolve => setTimeout(resolve, delayMs));
-}
-
 function addListener(listeners, listener) {
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };

@@ -1,5 +1,5 @@
 import { renderLettering } from '../../../scripts/systemImages/lettering';
-import { formatPixelRows } from '../../shared/utils/pixelRows';
+import { formatPixelRows } from '../../support/pixelRows';
 
 describe('renderLettering', () => {
   it('draws strokes of 2 pixels at the smallest size', () => {

@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  applyChange,
-  openTab,
-  pressButton,
-  renderConnectedApp,
-} from '../../support/renderApp';
+import { renderConnectedApp } from '../../support/renderApp';
+import { applyChange, openTab, pressButton } from '../../support/screenActions';
 
 /** Control cannot render without a snapshot. */
 async function crashControl() {

@@ -4,7 +4,7 @@ import { parsePixelRows } from '../../../scripts/systemImages/pixelArt';
 import { DISPLAY_SIZES } from '../../../src/shared/types/displaySize';
 import { getBitmapByteLength } from '../../../src/shared/utils/bitmap';
 import { createBitmapPath } from '../../../src/shared/utils/bitmapPath';
-import { formatPixelRows } from './pixelRows';
+import { formatPixelRows } from '../../support/pixelRows';
 
 const CHARACTERS_BY_ALPHA = { 0: '.', 255: '#' };
 

@@ -10,7 +10,7 @@ import {
   mirrorBitmap,
   stampBitmap,
 } from '../../../src/shared/utils/bitmapTransforms';
-import { formatPixelRows } from './pixelRows';
+import { formatPixelRows } from '../../support/pixelRows';
 
 const bitmapArbitrary = fc
   .integer({ min: 1, max: 26 })

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { createRefusal } from '../../../__tests__/support/outcomes';
 import {
   BACKEND_IMPLEMENTATIONS,
-  createRefusal,
   getControllerChanges,
 } from '../support/backendImplementations';
 import {

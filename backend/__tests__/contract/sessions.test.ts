@@ -4,11 +4,10 @@ import {
   getGrantSigningInput,
   SignedAccessGrant,
 } from '@wegbaken/contracts/controller';
+import { DAY_MS } from '../../../__tests__/support/clock';
+import { createRefusal } from '../../../__tests__/support/outcomes';
 import { DEV_GRANT_SIGNING_KEY } from '../../../dev/controller/signingKeys';
-import {
-  BACKEND_IMPLEMENTATIONS,
-  createRefusal,
-} from '../support/backendImplementations';
+import { BACKEND_IMPLEMENTATIONS } from '../support/backendImplementations';
 import { generateCredentials } from '../support/testBackend';
 import {
   ADMIN_ACCOUNT,
@@ -16,7 +15,6 @@ import {
   signInUser,
 } from '../support/testUsers';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PHONE_PUBLIC_KEY = Buffer.alloc(32, 7);
 
 describe.each(BACKEND_IMPLEMENTATIONS)('%s backend', (_name, startBackend) => {

@@ -24,7 +24,3 @@ export async function getControllerChanges(backend, controllerId) {
   const changes = await backend.getChanges();
   return changes.filter(change => change.controllerId === controllerId);
 }
-
-export function createRefusal(reasonCode) {
-  return { result: 'refused', reasonCode };
-}

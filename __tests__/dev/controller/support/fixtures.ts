@@ -1,6 +1,5 @@
 import { MastAction } from '@wegbaken/contracts/controller';
 
-export const DAY_MS = 86_400_000;
 export const OTHER_PRIVATE_KEY = new Uint8Array(32).fill(9);
 export const RAISE_BODY = { $case: 'moveMast', value: MastAction.RAISE };
 export const AMBER_BODY = { $case: 'setSignals', value: { amber: true } };

@@ -1,7 +1,7 @@
 import { createEditorStore } from '../../../../src/features/editor/store/editorStore';
 import { decodeBitmap } from '../../../../src/shared/utils/bitmap';
-import { formatPixelRows } from '../../../shared/utils/pixelRows';
 import { createContent } from '../../../support/animations';
+import { formatPixelRows } from '../../../support/pixelRows';
 
 export const DISPLAY_SIZE = { width: 48, height: 48 };
 

@@ -8,7 +8,7 @@ import {
 import { createBitmap } from '../../../../src/shared/utils/bitmap';
 import { countLitPixels } from '../../../../src/shared/utils/bitmapTransforms';
 import { layOutText } from '../../../../src/shared/utils/text/textLayout';
-import { formatPixelRows } from '../../../shared/utils/pixelRows';
+import { formatPixelRows } from '../../../support/pixelRows';
 
 const frame = parsePixelRows(['#.......']);
 const imageStamp = createStamp('image', parsePixelRows(['##.#..']), frame);

@@ -12,7 +12,7 @@ import {
   mirrorBitmap,
   stampBitmap,
 } from '../../../../src/shared/utils/bitmapTransforms';
-import { formatPixelRows } from '../../../shared/utils/pixelRows';
+import { formatPixelRows } from '../../../support/pixelRows';
 
 const DEFAULT_OPTIONS = {
   thickness: 1,

@@ -1,6 +1,8 @@
 import { createFakeBackend } from '../../../../dev/backend/fakeBackend';
 import testAccounts from '../../../../dev/testAccounts.json';
 import { createBackendClient } from '../../../../src/shared/services/backend/createBackendClient';
+import { DAY_MS } from '../../../support/clock';
+import { createPendingPromise } from '../../../support/promises';
 
 const [account] = testAccounts;
 const SERVER_UNAVAILABLE = { result: 'unavailable', cause: 'server' };
@@ -84,7 +86,7 @@ describe('timeouts', () => {
     ['refreshSession', 5_000],
     ['putIncidentStatus', 5_000],
   ])('%s times out after %i ms', async (method, timeoutMs) => {
-    const client = createClient(() => new Promise(() => {}));
+    const client = createClient(createPendingPromise);
     const startedAtMs = Date.now();
 
     const outcome = client[method]('token', 'WB-1', {});
@@ -95,7 +97,7 @@ describe('timeouts', () => {
   });
 
   it('aborts the request on timeout', async () => {
-    const adapter = jest.fn(() => new Promise(() => {}));
+    const adapter = jest.fn(createPendingPromise);
 
     createClient(adapter).refreshSession('token');
     await jest.advanceTimersByTimeAsync(5_000);
@@ -166,7 +168,7 @@ describe('with the fake backend', () => {
   it('expires a session after 7 days', async () => {
     const { sendReport } = await signInToFakeBackend();
 
-    jest.advanceTimersByTime(7 * 24 * 60 * 60 * 1000);
+    jest.advanceTimersByTime(7 * DAY_MS);
 
     expect(await sendReport()).toEqual({ result: 'unauthenticated' });
   });

@@ -2,19 +2,13 @@ import { createDevCredentials } from '../../../../dev/controller/devCredentials'
 import {
   AMBER_ON,
   ARROW_LEFT,
-  OK,
   RAISE,
-  createRefusal,
   SET_PLATE,
-  TIMEOUT,
-} from './support/fixtures';
-import {
-  advanceTime,
-  connectClient,
-  createInjector,
-  stallFirstWrite,
-  trackPromise,
-} from './support/testLink';
+} from '../../../support/commands';
+import { createRefusal, OK, TIMEOUT } from '../../../support/outcomes';
+import { createInjector, stallFirstWrite } from '../../../support/packetFaults';
+import { trackPromise } from '../../../support/promises';
+import { connectClient } from './support/testLink';
 
 it.each([
   [RAISE, { mastState: 'rising' }],
@@ -73,7 +67,7 @@ it.each([
     controller.setMode('neverAcknowledge');
     const outcome = trackPromise(client.sendCommand(AMBER_ON));
 
-    await advanceTime(elapsedMs);
+    await jest.advanceTimersByTimeAsync(elapsedMs);
 
     expect(outcome.value).toEqual(expectedOutcome);
   },
@@ -84,7 +78,7 @@ it('does not resend a command that timed out', async () => {
   controller.setMode('neverAcknowledge');
 
   client.sendCommand(RAISE);
-  await advanceTime(20_000);
+  await jest.advanceTimersByTimeAsync(20_000);
 
   expect(getRequestTypes()).toEqual(['moveMast', 'getStatus']);
 });
@@ -96,7 +90,7 @@ it('learns the effect of a command whose acknowledgement was lost', async () => 
   );
 
   client.sendCommand(AMBER_ON);
-  await advanceTime(5000);
+  await jest.advanceTimersByTimeAsync(5000);
 
   expect(statuses.at(-1).signals.amber).toBe(true);
 });
@@ -107,7 +101,7 @@ it('discards a command that is still queued after 5 s', async () => {
   client.refreshStatus();
 
   client.sendCommand(RAISE);
-  await advanceTime(10_000);
+  await jest.advanceTimersByTimeAsync(10_000);
 
   expect(controller.executedCommands).toEqual([]);
 });
@@ -119,7 +113,7 @@ it('discards a queued command whose 5 s passed while timers were paused', async 
   client.sendCommand(RAISE);
 
   jest.setSystemTime(Date.now() + 60_000);
-  await advanceTime(100);
+  await jest.advanceTimersByTimeAsync(100);
 
   expect(controller.executedCommands).toEqual([]);
 });
@@ -130,7 +124,7 @@ it('writes the next command after a failed write', async () => {
   client.sendCommand(AMBER_ON);
 
   const outcome = trackPromise(client.sendCommand(ARROW_LEFT));
-  await advanceTime(1000);
+  await jest.advanceTimersByTimeAsync(1000);
 
   expect(outcome.value).toEqual(OK);
 });
@@ -143,7 +137,7 @@ it('writes commands, polls and downloads in that order, with increasing ids', as
   client.readCatalogue();
   client.refreshStatus();
   client.sendCommand(AMBER_ON);
-  await advanceTime(100);
+  await jest.advanceTimersByTimeAsync(100);
 
   expect(getRequests()).toMatchObject([
     { requestId: 3, body: { $case: 'getStatus' } },
@@ -160,7 +154,7 @@ it.each([23, 185])(
     setInjector(() => ({ type: 'duplicate' }));
 
     await client.sendCommand(AMBER_ON);
-    await advanceTime();
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(controller.executedCommands).toEqual([AMBER_ON]);
   },

@@ -4,13 +4,11 @@ import { createDevCredentials } from '../../../../dev/controller/devCredentials'
 import { createFakeControllers } from '../../../../dev/controller/fakeFleet';
 import { createFakeTransport } from '../../../../dev/controller/fakeTransport';
 import { connectController } from '../../../../src/shared/services/controller/connectController';
-import {
-  AMBER_ON,
-  ARROW_LEFT,
-  createNoiseContent,
-  OK,
-} from './support/fixtures';
-import { advanceTime, connectClient, createInjector } from './support/testLink';
+import { AMBER_ON, ARROW_LEFT } from '../../../support/commands';
+import { OK } from '../../../support/outcomes';
+import { createInjector } from '../../../support/packetFaults';
+import { NOISE_CONTENT } from './support/fixtures';
+import { connectClient } from './support/testLink';
 
 function sendOnNewClient(transport, deviceId, command) {
   return firstValueFrom(
@@ -76,7 +74,7 @@ describe('handshake', () => {
       ),
     });
 
-    await advanceTime(500);
+    await jest.advanceTimersByTimeAsync(500);
 
     expect(link.statuses).toHaveLength(1);
   });
@@ -86,7 +84,7 @@ describe('handshake', () => {
       injector: createInjector('response', { type: 'drop' }),
     });
 
-    await advanceTime(5000);
+    await jest.advanceTimersByTimeAsync(5000);
 
     expect(link.error).toMatchObject({
       name: 'HandshakeError',
@@ -125,7 +123,7 @@ describe('handshake', () => {
     });
 
     link.injectResponse({ requestId: 1, result: ResultCode.OK });
-    await advanceTime();
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(link.error.code).toBe('invalidResponse');
   });
@@ -169,7 +167,7 @@ describe('handshake', () => {
     });
     const link = await connectClient({ controller, mtu: 517 });
 
-    await link.showContent(createNoiseContent('Noise'));
+    await link.showContent(NOISE_CONTENT);
 
     const writes = [
       ...link.getPackets('request'),

@@ -1,18 +1,9 @@
 import { lastValueFrom } from 'rxjs';
-import {
-  AMBER_ON,
-  ARROW_LEFT,
-  createNoiseContent,
-  createRefusal,
-  STOP,
-  TIMEOUT,
-} from './support/fixtures';
-import {
-  advanceTime,
-  connectClient,
-  createInjector,
-  stallFirstWrite,
-} from './support/testLink';
+import { AMBER_ON, ARROW_LEFT, STOP } from '../../../support/commands';
+import { createRefusal, TIMEOUT } from '../../../support/outcomes';
+import { createInjector, stallFirstWrite } from '../../../support/packetFaults';
+import { NOISE_CONTENT } from './support/fixtures';
+import { connectClient } from './support/testLink';
 
 describe('closing', () => {
   it('fails as linkLost when the link drops', async () => {
@@ -70,13 +61,13 @@ describe('closing', () => {
     link.setInjector(
       createInjector('response', { type: 'delay', delayMs: 2000 }),
     );
-    link.showContent(createNoiseContent('Noise'));
+    link.showContent(NOISE_CONTENT);
     link.client.sendCommand(STOP);
     link.client.readCatalogue();
-    await advanceTime(100);
+    await jest.advanceTimersByTimeAsync(100);
 
     link.subscription.unsubscribe();
-    await advanceTime();
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(jest.getTimerCount()).toBe(0);
   });

@@ -1,19 +1,17 @@
 import { ResultCode } from '@wegbaken/contracts/controller';
 import { getBundledCatalogue } from '../../../../src/shared/services/catalogue/bundledCatalogue';
 import { computeContentHash } from '../../../../src/shared/services/controller/uploadPayload';
+import { AMBER_ON } from '../../../support/commands';
+import { OK } from '../../../support/outcomes';
+import { createInjector } from '../../../support/packetFaults';
+import { trackPromise } from '../../../support/promises';
 import {
-  AMBER_ON,
   createCatalogue,
   createNoiseContent,
-  OK,
+  NOISE_CONTENT,
   SOLID_CONTENT,
 } from './support/fixtures';
-import {
-  advanceTime,
-  connectClient,
-  createInjector,
-  trackPromise,
-} from './support/testLink';
+import { connectClient } from './support/testLink';
 
 /** Returns a link on which a catalogue download has read 2 of its 7 pages. */
 async function startSlowDownload() {
@@ -21,7 +19,7 @@ async function startSlowDownload() {
   link.controller.setCatalogue(createCatalogue(2));
   link.setInjector(createInjector('response', { type: 'delay', delayMs: 100 }));
   const catalogue = trackPromise(link.client.readCatalogue());
-  await advanceTime(250);
+  await jest.advanceTimersByTimeAsync(250);
   return { link, catalogue };
 }
 
@@ -70,7 +68,7 @@ describe('readCatalogue', () => {
     );
 
     const catalogue = trackPromise(client.readCatalogue());
-    await advanceTime(1000);
+    await jest.advanceTimersByTimeAsync(1000);
 
     expect(catalogue.value).toEqual(createCatalogue(2));
   });
@@ -79,7 +77,7 @@ describe('readCatalogue', () => {
     const { link, catalogue } = await startSlowDownload();
 
     const outcome = trackPromise(link.client.sendCommand(AMBER_ON));
-    await advanceTime(100);
+    await jest.advanceTimersByTimeAsync(100);
 
     expect([outcome.value, catalogue.value]).toEqual([OK, 'pending']);
   });
@@ -98,7 +96,7 @@ describe('readCatalogue', () => {
     const { link, catalogue } = await startSlowDownload();
 
     interruptDownload(link);
-    await advanceTime(6000);
+    await jest.advanceTimersByTimeAsync(6000);
 
     expect(catalogue.value).toBeNull();
   });
@@ -109,12 +107,12 @@ describe('readCatalogue', () => {
     link.setInjector(
       createInjector('upload', { type: 'delay', delayMs: 3000 }),
     );
-    link.showContent(createNoiseContent('Noise'));
+    link.showContent(NOISE_CONTENT);
 
     const catalogue = trackPromise(link.client.readCatalogue());
-    await advanceTime(6000);
+    await jest.advanceTimersByTimeAsync(6000);
     const requestTypesDuringUpload = link.getRequestTypes();
-    await advanceTime(20_000);
+    await jest.advanceTimersByTimeAsync(20_000);
 
     expect(requestTypesDuringUpload).toEqual(['showContent']);
     expect(catalogue.value).toEqual(createCatalogue(2));
@@ -137,14 +135,14 @@ describe('readCatalogue', () => {
     const link = await connectClient();
     link.setInjector(() => ({ type: 'drop' }));
     const catalogue = trackPromise(link.client.readCatalogue());
-    await advanceTime();
+    await jest.advanceTimersByTimeAsync(0);
 
     link.injectResponse({
       requestId: 3,
       result: ResultCode.OK,
       body: { $case: 'page', value: page },
     });
-    await advanceTime();
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(catalogue.value).toBeNull();
   });

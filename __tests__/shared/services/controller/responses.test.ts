@@ -6,20 +6,12 @@ import {
 import fc from 'fast-check';
 import { encodeStatus } from '../../../../dev/controller/statusEncoding';
 import { INITIAL_STATE } from '../../../../dev/controller/vehicleState';
-import {
-  AMBER_ON,
-  ARROW_LEFT,
-  OK,
-  createRefusal,
-  SOLID_CONTENT,
-  TIMEOUT,
-} from './support/fixtures';
-import {
-  advanceTime,
-  connectClient,
-  createInjector,
-  trackPromise,
-} from './support/testLink';
+import { AMBER_ON, ARROW_LEFT } from '../../../support/commands';
+import { createRefusal, OK, TIMEOUT } from '../../../support/outcomes';
+import { createInjector } from '../../../support/packetFaults';
+import { trackPromise } from '../../../support/promises';
+import { SOLID_CONTENT } from './support/fixtures';
+import { connectClient } from './support/testLink';
 
 const VALID_STATUS = encodeStatus(INITIAL_STATE, 100, null);
 
@@ -44,7 +36,7 @@ describe('status', () => {
       const { controller, statuses } = await connectClient();
 
       controller.updateState(changes);
-      await advanceTime();
+      await jest.advanceTimersByTimeAsync(0);
 
       expect(statuses[1]).toMatchObject(expectedStatus);
     },
@@ -77,7 +69,7 @@ describe('status', () => {
 
     controller.updateState({ parkingBrake: false });
     controller.updateState({ parkingBrake: true });
-    await advanceTime(100);
+    await jest.advanceTimersByTimeAsync(100);
 
     expect(statuses.map(status => status.sequenceNumber)).toEqual(
       expectedSequenceNumbers,
@@ -137,7 +129,7 @@ describe('acknowledgement', () => {
     const { link, outcome } = await startUnacknowledgedCommand();
 
     link.injectResponse(response);
-    await advanceTime(5000);
+    await jest.advanceTimersByTimeAsync(5000);
 
     expect(outcome.value).toEqual(TIMEOUT);
   });
@@ -152,11 +144,11 @@ describe('acknowledgement', () => {
       ),
     );
     client.sendCommand(AMBER_ON);
-    await advanceTime(5500);
+    await jest.advanceTimersByTimeAsync(5500);
     controller.setMode('neverAcknowledge');
 
     const outcome = trackPromise(client.sendCommand(ARROW_LEFT));
-    await advanceTime(5000);
+    await jest.advanceTimersByTimeAsync(5000);
 
     expect(outcome.value).toEqual(TIMEOUT);
   });
@@ -165,7 +157,7 @@ describe('acknowledgement', () => {
     const { link, outcome } = await startUnacknowledgedCommand();
 
     link.injectResponse({ requestId: 3, result: 240 });
-    await advanceTime();
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(outcome.value).toEqual(createRefusal('CODE_240'));
   });
@@ -180,7 +172,7 @@ describe('acknowledgement', () => {
     const field15 = [0x78, 0x01];
 
     link.injectMessage(Uint8Array.of(...field15, ...message));
-    await advanceTime();
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(outcome.value).toEqual(OK);
   });
@@ -193,7 +185,7 @@ describe('acknowledgement', () => {
     );
 
     messages.forEach(link.injectMessage);
-    await advanceTime(5000);
+    await jest.advanceTimersByTimeAsync(5000);
 
     expect(outcome.value).toEqual(TIMEOUT);
   });

@@ -1,27 +1,16 @@
-import {
-  AMBER_ON,
-  createNoiseContent,
-  OK,
-  RAISE,
-  createRefusal,
-  SOLID_CONTENT,
-  STOP,
-  TIMEOUT,
-} from './support/fixtures';
-import {
-  advanceTime,
-  connectClient,
-  createInjector,
-  stallFirstWrite,
-  trackPromise,
-} from './support/testLink';
+import { AMBER_ON, RAISE, STOP } from '../../../support/commands';
+import { createRefusal, OK, TIMEOUT } from '../../../support/outcomes';
+import { createInjector, stallFirstWrite } from '../../../support/packetFaults';
+import { trackPromise } from '../../../support/promises';
+import { NOISE_CONTENT, SOLID_CONTENT } from './support/fixtures';
+import { connectClient } from './support/testLink';
 
 it('repeats every 250 ms with the same request id', async () => {
   const { client, controller, getRequests } = await connectClient();
   controller.setMode('neverAcknowledge');
 
   client.sendCommand(STOP);
-  await advanceTime(750);
+  await jest.advanceTimersByTimeAsync(750);
 
   expect(getRequests().map(({ requestId }) => requestId)).toEqual([3, 3, 3, 3]);
 });
@@ -31,7 +20,7 @@ it('ends the repeats at the acknowledgement', async () => {
   setInjector(createInjector('request', { type: 'drop' }, index => index < 2));
 
   client.sendCommand(STOP);
-  await advanceTime(5000);
+  await jest.advanceTimersByTimeAsync(5000);
 
   expect(getRequests()).toHaveLength(3);
 });
@@ -41,7 +30,7 @@ it('times out after 5 s of repeats', async () => {
   controller.setMode('neverAcknowledge');
 
   const outcome = trackPromise(client.sendCommand(STOP));
-  await advanceTime(5000);
+  await jest.advanceTimersByTimeAsync(5000);
 
   expect(outcome.value).toEqual(TIMEOUT);
 });
@@ -53,7 +42,7 @@ it('is confirmed by a repeat when the acknowledgement is lost', async () => {
   );
 
   const outcome = trackPromise(client.sendCommand(STOP));
-  await advanceTime(250);
+  await jest.advanceTimersByTimeAsync(250);
 
   expect(outcome.value).toEqual(OK);
 });
@@ -74,7 +63,7 @@ it('abandons a partly written Raise', async () => {
   client.sendCommand(RAISE);
 
   client.sendCommand(STOP);
-  await advanceTime(5000);
+  await jest.advanceTimersByTimeAsync(5000);
 
   expect(controller.executedCommands).toEqual([STOP]);
 });
@@ -84,7 +73,7 @@ it('pre-empts a partly written command, which then runs once', async () => {
   client.sendCommand(AMBER_ON);
 
   client.sendCommand(STOP);
-  await advanceTime();
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(controller.executedCommands).toEqual([STOP, AMBER_ON]);
 });
@@ -101,7 +90,7 @@ it('lets a pre-empted ShowContent finish under its new request id', async () => 
 it('is written before the waiting chunks of an upload', async () => {
   const link = await connectClient();
   const previousPacketCount = link.packets.length;
-  link.showContent(createNoiseContent('Noise'));
+  link.showContent(NOISE_CONTENT);
 
   await link.client.sendCommand(STOP);
 
@@ -125,7 +114,7 @@ it('keeps a delayed Raise from running after the Stop that followed it', async (
   client.sendCommand(RAISE);
 
   client.sendCommand(STOP);
-  await advanceTime(2000);
+  await jest.advanceTimersByTimeAsync(2000);
 
   expect(controller.executedCommands).toEqual([STOP]);
 });
@@ -144,7 +133,7 @@ it.each([
   client.sendCommand(STOP);
 
   client.sendCommand(RAISE);
-  await advanceTime(5000);
+  await jest.advanceTimersByTimeAsync(5000);
 
   expect(controller.executedCommands).toEqual([STOP, RAISE]);
 });
@@ -155,10 +144,10 @@ it('does not stop a move that the cab panel starts between two repeats', async (
     createInjector('response', { type: 'drop' }, index => index === 0),
   );
   client.sendCommand(STOP);
-  await advanceTime(100);
+  await jest.advanceTimersByTimeAsync(100);
 
   controller.moveMast('raise');
-  await advanceTime(1000);
+  await jest.advanceTimersByTimeAsync(1000);
 
   expect(controller.getState().mastState).toBe('rising');
 });
@@ -171,7 +160,7 @@ it('still runs when its first write is lost and another command follows', async 
   client.sendCommand(STOP);
 
   client.sendCommand(AMBER_ON);
-  await advanceTime(250);
+  await jest.advanceTimersByTimeAsync(250);
 
   expect(controller.executedCommands).toEqual([STOP, AMBER_ON]);
 });
@@ -196,7 +185,7 @@ it('is not confirmed by an earlier Stop', async () => {
   client.sendCommand(STOP);
 
   const outcome = trackPromise(client.sendCommand(STOP));
-  await advanceTime(5000);
+  await jest.advanceTimersByTimeAsync(5000);
 
   expect(outcome.value).toEqual(TIMEOUT);
 });
@@ -207,7 +196,7 @@ it('repeats only the newest of several Stops', async () => {
 
   client.sendCommand(STOP);
   client.sendCommand(STOP);
-  await advanceTime(500);
+  await jest.advanceTimersByTimeAsync(500);
 
   expect(getRequests().map(({ requestId }) => requestId)).toEqual([3, 4, 4, 4]);
 });

@@ -1,14 +1,15 @@
 import { Encoding } from '@wegbaken/contracts/controller';
 import { createFakeControllers } from '../../../../dev/controller/fakeFleet';
 import { computeContentHash } from '../../../../src/shared/services/controller/uploadPayload';
+import { BLANK } from '../../../support/commands';
+import { createRefusal } from '../../../support/outcomes';
+import { dropChunksFrom } from '../../../support/packetFaults';
 import {
-  BLANK,
   createNoiseContent,
   NOISE_CONTENT,
-  createRefusal,
   SOLID_CONTENT,
 } from './support/fixtures';
-import { advanceTime, connectClient, dropChunksFrom } from './support/testLink';
+import { connectClient } from './support/testLink';
 
 it.each([
   [0, 23],
@@ -103,7 +104,7 @@ it.each([
     link.setInjector(dropChunksFrom(0));
 
     link.showContent(NOISE_CONTENT);
-    await advanceTime();
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(link.getPackets('upload')).toHaveLength(expectedChunkCount);
   },

@@ -1,20 +1,14 @@
 import { decodeChunk } from '@wegbaken/contracts/controller';
+import { BLANK } from '../../../support/commands';
+import { createRefusal, OK, TIMEOUT } from '../../../support/outcomes';
+import { createInjector, dropChunksFrom } from '../../../support/packetFaults';
+import { trackPromise } from '../../../support/promises';
 import {
-  BLANK,
   createNoiseContent,
   NOISE_CONTENT,
-  OK,
-  createRefusal,
   SOLID_CONTENT,
-  TIMEOUT,
 } from './support/fixtures';
-import {
-  advanceTime,
-  connectClient,
-  createInjector,
-  dropChunksFrom,
-  trackPromise,
-} from './support/testLink';
+import { connectClient } from './support/testLink';
 
 it('resends from the gap without waiting for a timer', async () => {
   const link = await connectClient();
@@ -82,7 +76,7 @@ it.each([
   link.setInjector(createInjector(characteristic, fault, isSelected));
 
   const outcome = trackPromise(link.showContent(NOISE_CONTENT));
-  await advanceTime(3000);
+  await jest.advanceTimersByTimeAsync(3000);
 
   expect(outcome.value).toEqual(OK);
 });
@@ -94,7 +88,7 @@ it('outlasts 5 s while it makes progress', async () => {
   );
 
   const outcome = trackPromise(link.showContent(NOISE_CONTENT));
-  await advanceTime(30_000);
+  await jest.advanceTimersByTimeAsync(30_000);
 
   expect(outcome.value).toEqual(OK);
 });
@@ -104,7 +98,7 @@ it('times out after 5 s without progress', async () => {
   link.setInjector(dropChunksFrom(10));
 
   const outcome = trackPromise(link.showContent(NOISE_CONTENT));
-  await advanceTime(5000);
+  await jest.advanceTimersByTimeAsync(5000);
 
   expect(outcome.value).toEqual(TIMEOUT);
 });
@@ -114,7 +108,7 @@ it('ignores progress beyond what it wrote', async () => {
   const onProgress = jest.fn();
   link.setInjector(dropChunksFrom(0));
   link.showContent(NOISE_CONTENT, onProgress);
-  await advanceTime();
+  await jest.advanceTimersByTimeAsync(0);
 
   link.injectResponse({
     requestId: 3,
@@ -171,7 +165,7 @@ it.each([
   const link = await connectClient();
   link.setInjector(dropChunksFrom(10));
   const outcome = link.showContent(NOISE_CONTENT);
-  await advanceTime();
+  await jest.advanceTimersByTimeAsync(0);
   link.setInjector();
 
   await changeDisplay(link);
@@ -183,10 +177,10 @@ it('keeps the display blank when the chunks of a cancelled upload arrive late', 
   const link = await connectClient();
   link.setInjector(createInjector('upload', { type: 'delay', delayMs: 100 }));
   link.showContent(SOLID_CONTENT);
-  await advanceTime();
+  await jest.advanceTimersByTimeAsync(0);
 
   await link.client.sendCommand(BLANK);
-  await advanceTime(1000);
+  await jest.advanceTimersByTimeAsync(1000);
 
   expect(link.controller.getState().content).toBeNull();
 });
@@ -198,7 +192,7 @@ it('resends a lost last chunk after 100 ms on a fast link', async () => {
   );
 
   const outcome = trackPromise(link.showContent(NOISE_CONTENT));
-  await advanceTime(100);
+  await jest.advanceTimersByTimeAsync(100);
 
   expect(outcome.value).toEqual(OK);
 });

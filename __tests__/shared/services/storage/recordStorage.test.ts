@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createMemoryStorage } from '../../../../dev/platform/memoryStorage';
 import { createRecordStorage } from '../../../../src/shared/services/storage/recordStorage';
+import { resolveAfter } from '../../../support/promises';
 
 function createRecords(items = {}) {
   const storage = createMemoryStorage();
@@ -57,7 +58,7 @@ it.each(['writeRecord', 'removeRecord'])(
 it('applies writes to one key in call order when the first is slow', async () => {
   const { records, storage } = createRecords();
   jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, text) => {
-    await new Promise(resolve => setTimeout(resolve, 50));
+    await resolveAfter(50);
     storage.items.set(key, text);
   });
 

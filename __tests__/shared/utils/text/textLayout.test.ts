@@ -12,7 +12,7 @@ import {
   MAX_TEXT_LENGTH,
   renderTextLine,
 } from '../../../../src/shared/utils/text/textLayout';
-import { formatPixelRows } from '../pixelRows';
+import { formatPixelRows } from '../../../support/pixelRows';
 
 const [SIZE_48X48, SIZE_64X32, SIZE_96X48] = DISPLAY_SIZES;
 

@@ -1,23 +1,5 @@
 import { createHash } from 'node:crypto';
 
-export const RAISE = { type: 'mast', payload: { action: 'raise' } };
-export const LOWER = { type: 'mast', payload: { action: 'lower' } };
-export const STOP = { type: 'mast', payload: { action: 'stop' } };
-export const BLANK = { type: 'display', payload: { action: 'blank' } };
-export const AMBER_ON = { type: 'signal', payload: { amber: true } };
-export const ARROW_LEFT = { type: 'signal', payload: { arrow: 'left' } };
-export const SET_PLATE = {
-  type: 'plate',
-  payload: { linkedPlate: 'AB-12-CD' },
-};
-
-export const OK = { result: 'ok' };
-export const TIMEOUT = { result: 'timeout' };
-
-export function createRefusal(reasonCode) {
-  return { result: 'refused', reasonCode };
-}
-
 /** Returns content that does not compress, seeded by `name`. */
 export function createNoiseContent(
   name,

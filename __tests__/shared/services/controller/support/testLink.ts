@@ -12,44 +12,6 @@ import { createFakeTransport } from '../../../../../dev/controller/fakeTransport
 import { connectController } from '../../../../../src/shared/services/controller/connectController';
 import { prepareUpload } from '../../../../../src/shared/services/controller/uploadPayload';
 
-export function advanceTime(durationMs = 0) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
-
-/** Returns an object whose `value` is 'pending' until `promise` resolves. */
-export function trackPromise(promise) {
-  const tracker = { value: 'pending' };
-  promise.then(value => {
-    tracker.value = value;
-  });
-  return tracker;
-}
-
-/** Returns an injector that applies `fault` to the packets of `characteristic` whose index `isSelected` accepts. */
-export function createInjector(characteristic, fault, isSelected = () => true) {
-  let packetCount = 0;
-  return packet =>
-    packet.characteristic === characteristic && isSelected(packetCount++)
-      ? fault
-      : null;
-}
-
-export function stallFirstWrite(durationMs) {
-  return createInjector(
-    'request',
-    { type: 'stall', durationMs },
-    index => index === 0,
-  );
-}
-
-export function dropChunksFrom(firstIndex) {
-  return createInjector(
-    'upload',
-    { type: 'drop' },
-    index => index >= firstIndex,
-  );
-}
-
 /** Connects the real client to a fake controller, and records what passes between them. */
 export async function connectClient({
   controller = createFakeControllers()[0],
@@ -118,6 +80,6 @@ export async function connectClient({
       link.error = error;
     },
   });
-  await advanceTime();
+  await jest.advanceTimersByTimeAsync(0);
   return link;
 }

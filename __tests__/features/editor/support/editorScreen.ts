@@ -3,11 +3,11 @@ import { DeviceEventEmitter } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { LedMatrix } from '../../../../src/shared/components/LedMatrix';
 import {
-  advanceScreen,
+  advanceTimeAndRender,
   openTab,
   pressButton,
   typeText,
-} from '../../../support/renderApp';
+} from '../../../support/screenActions';
 import { CANVAS_SIZE, DISPLAY_SIZE } from './testEditor';
 
 const PITCH_DP = CANVAS_SIZE.width / DISPLAY_SIZE.width;
@@ -44,7 +44,7 @@ export async function drawStroke(...pixels) {
   emitTouch('down', pixels[0]);
   pixels.slice(1).forEach(pixel => emitTouch('move', pixel));
   emitTouch('up', pixels.at(-1));
-  await advanceScreen();
+  await advanceTimeAndRender();
 }
 
 /** Sums the lit runs in the path data that the canvas renders. */

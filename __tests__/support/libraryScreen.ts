@@ -5,7 +5,8 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { SheetPanel } from '../../src/shared/components/SheetPanel';
 import { countEncodedLitPixels } from '../../src/shared/utils/contentSummary';
-import { applyChange, openTab, renderSignedInApp } from './renderApp';
+import { renderSignedInApp } from './renderApp';
+import { applyChange, openTab } from './screenActions';
 
 export function saveAnimations(app, contents) {
   return applyChange(() =>

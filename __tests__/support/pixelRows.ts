@@ -1,4 +1,4 @@
-import { getPixel } from '../../../src/shared/utils/bitmap';
+import { getPixel } from '../../src/shared/utils/bitmap';
 
 /** The inverse of `parsePixelRows`: `#` is a lit pixel and `.` an unlit one. */
 export function formatPixelRows(bitmap) {
