@@ -2,13 +2,13 @@ import {
   NOISE_CONTENT,
   SOLID_CONTENT,
 } from '../shared/services/controller/support/fixtures';
-import { createInjector } from '../shared/services/controller/support/testLink';
 import {
   advanceTime,
   connectVehicle,
   createConnectedApp,
   createSignedInApp,
 } from '../support/createTestApp';
+import { createInjector } from '../support/packetFaults';
 
 /** Applies `faults` to the next responses in order, where null delivers one, and drops all later responses. */
 function setResponseFaults({ bleTransport }, faults) {
@@ -63,6 +63,21 @@ it('does not show a first status as live when it was held back in the background
     snapshot: { sequenceNumber: 1 },
     isLive: false,
   });
+});
+
+it('shows the preview within one refresh of a read-back that timed out', async () => {
+  const app = await createConnectedApp();
+  app.bleTransport.setFaultInjector(
+    createInjector('request', { type: 'drop' }),
+  );
+  app.controller.showContent(SOLID_CONTENT);
+  await advanceTime(4100);
+
+  app.bleTransport.setFaultInjector(null);
+  await advanceTime(5000);
+
+  const { framesByContentHash } = app.stores.display.getState();
+  expect([...framesByContentHash.values()]).toEqual([SOLID_CONTENT.frames]);
 });
 
 it('does not resend a lost chunk when the phone is unlocked ten minutes later', async () => {

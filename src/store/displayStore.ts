@@ -24,7 +24,8 @@ import type { RecentContentStore } from './recentContentStore';
 import type { StatusStore } from './statusStore';
 
 const MAX_CACHED_CONTENT_COUNT = 8;
-const READ_BACK_RETRY_DELAY_MS = 5000;
+/** A read can fail up to 1 s after the link recovers, and the preview is due within the 5 s refresh. */
+const READ_BACK_RETRY_DELAY_MS = 3000;
 
 export interface DisplayState {
   /** Chosen in the picker, and not yet confirmed by the controller. */

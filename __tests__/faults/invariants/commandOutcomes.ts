@@ -60,7 +60,9 @@ function checkExecutionCount(trace, start) {
   const refusalCount =
     findEvents('commandEnded').filter(isDefiniteRefusal).length;
   const executionCount = findEvents('commandExecuted').length;
-  return !isStop(start) && executionCount > requestCount - refusalCount
+  // A preset's step can be refused after the link of its request has closed.
+  const maxExecutionCount = Math.max(0, requestCount - refusalCount);
+  return !isStop(start) && executionCount > maxExecutionCount
     ? `has ${executionCount} executions for ${requestCount} requests and ${refusalCount} refusals`
     : null;
 }
