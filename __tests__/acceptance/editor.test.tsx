@@ -73,13 +73,20 @@ describe('with "Arrow L" chosen for a 48×48 display', () => {
     await chooseContent('Arrow L');
   });
 
-  it('check 6: Send shows a progress bar until the upload is complete', async () => {
+  it('check 6: Send shows a progress bar during the upload', async () => {
     app.bleTransport.setFaultInjector(() => ({ type: 'delay', delayMs: 80 }));
 
     await pressButton('Send');
+
     expect(
       screen.getByRole('progressbar', { name: 'Sending Arrow L' }),
     ).toBeOnTheScreen();
+  });
+
+  it('check 6: the progress bar completes with the upload', async () => {
+    app.bleTransport.setFaultInjector(() => ({ type: 'delay', delayMs: 80 }));
+    await pressButton('Send');
+
     await advanceTimeAndRender(1000);
 
     expect(app.stores.display.getState().uploadProgress).toBe(1);

@@ -70,8 +70,7 @@ async function saveReloadAndSend(editor) {
   }));
 }
 
-it('draws, reorders, saves, reloads and sends exactly those frames and intervals', async () => {
-  const editor = await openEditor();
+async function drawAndReorderFrames(editor) {
   await editor.drawStroke([2, 0], [0, 2], [2, 4]);
   await editor.pressButton('Add frame');
   await editor.selectInterval('250 ms');
@@ -81,6 +80,11 @@ it('draws, reorders, saves, reloads and sends exactly those frames and intervals
   await editor.drawStroke([20, 30], [23, 30]);
   await dragFrame(editor, 'Frame 1, 500 ms', 'Frame 3, 2 s');
   await editor.page.getByRole('radio', { name: 'Frame 3, 500 ms' }).waitFor();
+}
+
+it('sends exactly the drawn and reordered frames after a save and a reload', async () => {
+  const editor = await openEditor();
+  await drawAndReorderFrames(editor);
 
   const displayedFrames = await saveReloadAndSend(editor);
 
@@ -89,6 +93,14 @@ it('draws, reorders, saves, reloads and sends exactly those frames and intervals
     { durationMs: 2000, litPixels: ['20,30', '21,30', '22,30', '23,30'] },
     { durationMs: 500, litPixels: ['2,0', '1,1', '0,2', '1,3', '2,4'] },
   ]);
+});
+
+it('logs no warning or error to the console', async () => {
+  const editor = await openEditor();
+  await drawAndReorderFrames(editor);
+
+  await saveReloadAndSend(editor);
+
   expect(editor.consoleProblems).toEqual([]);
 });
 

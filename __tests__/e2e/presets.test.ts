@@ -11,7 +11,7 @@ function getChanges(preview) {
   return preview.evaluateFakes(({ backend }) => backend.getChanges());
 }
 
-it('protects a scene in two taps', async () => {
+it('runs the "Accident" preset in two taps', async () => {
   const preview = await openConnectedPreview();
 
   await runPreset(preview, 'Accident', 'Up');
@@ -26,7 +26,7 @@ it('protects a scene in two taps', async () => {
   ]);
 });
 
-it('packs up in two more taps', async () => {
+it('runs the "Pack up" preset in two more taps', async () => {
   const preview = await openConnectedPreview();
   await runPreset(preview, 'Accident', 'Up');
 

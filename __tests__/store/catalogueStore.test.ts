@@ -41,7 +41,7 @@ async function createUpdatedFixture() {
   return fixture;
 }
 
-async function restartApp({ storage }) {
+async function restartStore({ storage }) {
   const fixture = createCatalogueFixture(storage.items);
   await fixture.actions.loadCatalogue();
   return fixture;
@@ -61,7 +61,7 @@ describe('updateCatalogue', () => {
   it('keeps the merged catalogue across a restart', async () => {
     const fixture = await createUpdatedFixture();
 
-    const { getCatalogue } = await restartApp(fixture);
+    const { getCatalogue } = await restartStore(fixture);
 
     expect(getCatalogue()).toEqual(fixture.getCatalogue());
   });
@@ -120,7 +120,7 @@ describe('updateCatalogue', () => {
       );
 
       expect(fixture.getCatalogue()).toBe(expectedCatalogue);
-      expect((await restartApp(fixture)).getCatalogue()).toEqual(
+      expect((await restartStore(fixture)).getCatalogue()).toEqual(
         expectedCatalogue,
       );
     },
@@ -177,7 +177,7 @@ describe('a corrupt record', () => {
     const fixture = await createUpdatedFixture();
     fixture.storage.items.set('catalogueImage/100/arrow-left', '{');
 
-    const { findImageName } = await restartApp(fixture);
+    const { findImageName } = await restartStore(fixture);
 
     expect(['arrow-left', 'detour'].map(findImageName)).toEqual([
       'Arrow left',
@@ -190,11 +190,11 @@ describe('a corrupt record', () => {
     async key => {
       const { storage } = await createUpdatedFixture();
       storage.items.set(key, '{');
-      const fixture = await restartApp({ storage });
+      const fixture = await restartStore({ storage });
 
       await fixture.actions.updateCatalogue(createClient(DOWNLOAD));
 
-      expect((await restartApp(fixture)).findImageName('detour')).toBe(
+      expect((await restartStore(fixture)).findImageName('detour')).toBe(
         'Detour',
       );
     },

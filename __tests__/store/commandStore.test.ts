@@ -117,6 +117,7 @@ it('shows no toast for an upload that Blank cancelled', async () => {
   app.stores.display.getState().sendContent(getSystemImage('accident'));
   await sendCommand(app, BLANK);
 
+  expect(getLogEntries(app)[1].message).toBe('CANCELLED');
   expect(getToast(app)).toBeNull();
 });
 

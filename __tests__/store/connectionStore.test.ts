@@ -21,7 +21,7 @@ it('reads the display size, firmware and plate at connect', async () => {
   });
 });
 
-it('remembers the last used controller after a restart', async () => {
+it('restores the last used controller after a restart', async () => {
   const app = await restartApp(await createConnectedApp());
 
   expect(getConnection(app).lastUsedController.name).toBe('Inspection 14');

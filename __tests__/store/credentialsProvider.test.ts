@@ -12,7 +12,7 @@ import {
 import { sendCommand } from '../support/storeActions';
 import { getConnection } from '../support/storeQueries';
 
-const LOSSES = [
+const CREDENTIAL_FAULTS = [
   ['keychain entry', app => app.keychain.removePrivateKey()],
   ['grant', app => app.storage.removeItem('accessGrant')],
   [
@@ -54,11 +54,11 @@ it('requests one grant at sign-in', async () => {
   expect(app.backendClient.createAccessGrant).toHaveBeenCalledTimes(1);
 });
 
-it.each(LOSSES)(
+it.each(CREDENTIAL_FAULTS)(
   'repairs a missing %s when online',
-  async (_, loseCredential) => {
+  async (_, injectFault) => {
     const app = await createSignedInApp();
-    await loseCredential(app);
+    await injectFault(app);
 
     await connectVehicle(app);
 
@@ -66,11 +66,11 @@ it.each(LOSSES)(
   },
 );
 
-it.each(LOSSES)(
+it.each(CREDENTIAL_FAULTS)(
   'explains a missing %s when offline',
-  async (_, loseCredential) => {
+  async (_, injectFault) => {
     const app = await createSignedInApp();
-    await loseCredential(app);
+    await injectFault(app);
     app.backend.setMode('offline');
 
     await connectVehicle(app);

@@ -5,6 +5,7 @@ import {
   createSignedInApp,
 } from '../support/createTestApp';
 import { dropAllPackets } from '../support/packetFaults';
+import { getConnection } from '../support/storeQueries';
 import { getSystemImage } from '../support/systemImages';
 
 function getDisplay(app) {
@@ -45,7 +46,7 @@ it('reads back other frames that have the id of content sent earlier', async () 
 it('repeats a read-back that failed', async () => {
   const app = await createConnectedApp();
   jest
-    .spyOn(app.stores.connection.getState().client, 'readContent')
+    .spyOn(getConnection(app).client, 'readContent')
     .mockResolvedValueOnce(null);
 
   app.controller.showContent(getSystemImage('queue'));
@@ -56,10 +57,7 @@ it('repeats a read-back that failed', async () => {
 
 it('does not read back content that it sent', async () => {
   const app = await createConnectedApp();
-  const readContent = jest.spyOn(
-    app.stores.connection.getState().client,
-    'readContent',
-  );
+  const readContent = jest.spyOn(getConnection(app).client, 'readContent');
 
   await chooseAndSend(app, getSystemImage('accident'));
 

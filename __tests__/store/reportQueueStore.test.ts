@@ -1,4 +1,4 @@
-import { advanceClockByDays } from '../support/clock';
+import { advanceClockByDays, recordCallTimes } from '../support/clock';
 import {
   ADMIN,
   advanceTime,
@@ -94,16 +94,19 @@ describe('without a final answer', () => {
     );
   });
 
-  it('doubles the delay between attempts', async () => {
-    const app = await saveInBackendMode('offline');
-    const putIncidentStatus = jest.spyOn(
+  it('doubles the delay between attempts, up to 60 s', async () => {
+    const app = await createConnectedApp();
+    app.backend.setMode('offline');
+    const attemptTimesMs = recordCallTimes(
       app.backendClient,
       'putIncidentStatus',
     );
 
-    await advanceTime(2000 + 4000 + 8000 + 16_000);
+    await saveIncidentStatus(app, 'onScene', 130_000);
 
-    expect(putIncidentStatus).toHaveBeenCalledTimes(4);
+    expect(attemptTimesMs).toEqual([
+      0, 2000, 6000, 14_000, 30_000, 62_000, 122_000,
+    ]);
   });
 
   it('retries at once when connectivity returns', async () => {
@@ -117,7 +120,7 @@ describe('without a final answer', () => {
     expect(getRecordedStatuses(app)).toEqual(['onScene']);
   });
 
-  it('tells the inspector when a delayed report has arrived', async () => {
+  it('shows a toast when a delayed report has arrived', async () => {
     const app = await saveInBackendMode('offline');
 
     app.backend.setMode('accept');

@@ -1,3 +1,4 @@
+import { recordCallTimes } from '../support/clock';
 import {
   advanceTime,
   createConnectedApp,
@@ -5,35 +6,37 @@ import {
   resumeApp,
 } from '../support/createTestApp';
 import { dropAllPackets } from '../support/packetFaults';
+import { getConnection } from '../support/storeQueries';
 
 function getStatus(app) {
   return app.stores.status.getState();
 }
 
-function spyOnPolls(app) {
-  return jest.spyOn(app.stores.connection.getState().client, 'refreshStatus');
+function recordPollTimes(app) {
+  return recordCallTimes(getConnection(app).client, 'refreshStatus');
 }
 
 it('polls every 5 s', async () => {
   const app = await createConnectedApp();
-  const refreshStatus = spyOnPolls(app);
+  const pollTimesMs = recordPollTimes(app);
 
   await advanceTime(15_000);
 
-  expect(refreshStatus).toHaveBeenCalledTimes(3);
+  // createConnectedApp returns 100 ms after the connection.
+  expect(pollTimesMs).toEqual([4900, 9900, 14_900]);
 });
 
 it('does not poll in the background', async () => {
   const app = await createConnectedApp();
-  const refreshStatus = spyOnPolls(app);
+  const pollTimesMs = recordPollTimes(app);
 
   app.device.isForeground$.next(false);
   await advanceTime(15_000);
 
-  expect(refreshStatus).not.toHaveBeenCalled();
+  expect(pollTimesMs).toEqual([]);
 });
 
-it('takes a notified change without waiting for a poll', async () => {
+it('applies a notified change without waiting for a poll', async () => {
   const app = await createConnectedApp();
 
   app.controller.updateState({ batteryVolts: 12.1 });

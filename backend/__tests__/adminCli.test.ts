@@ -26,7 +26,7 @@ async function getFeedStatus(token) {
 }
 
 describe('create-user', () => {
-  it('runs as a process with an empty $USER', async () => {
+  it('creates an admin with a normalised e-mail, as a process with an empty $USER', async () => {
     const { email, password } = generateCredentials();
     const { child, exitResult } = spawnEntryPoint(
       'admin.ts',

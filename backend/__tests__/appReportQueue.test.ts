@@ -2,13 +2,12 @@ import { setTimeout } from 'node:timers/promises';
 import { filter, firstValueFrom } from 'rxjs';
 import { createFakeServices } from '../../dev/createFakeServices';
 import { createMemoryStorage } from '../../dev/platform/memoryStorage';
-import testAccounts from '../../dev/testAccounts.json';
 import { createStores } from '../../src/store/createStores';
 import { observeStore } from '../../src/store/observeStore';
 import { startTestBackend } from './support/testBackend';
+import { ADMIN_ACCOUNT, INSPECTOR_ACCOUNT } from './support/testUsers';
 
 const NO_RESPONSE = { result: 'unavailable', cause: 'network' };
-const [INSPECTOR, COLLEAGUE] = testAccounts;
 
 let backend;
 let startedApps;
@@ -23,8 +22,8 @@ afterEach(async () => {
   await backend.stop();
 });
 
-function waitUntil(store, isReached) {
-  return firstValueFrom(observeStore(store, isReached).pipe(filter(Boolean)));
+function waitForState(store, isExpected) {
+  return firstValueFrom(observeStore(store, isExpected).pipe(filter(Boolean)));
 }
 
 /** Runs the app's stores against the real backend, with `clientOverrides` as its network faults. */
@@ -45,11 +44,11 @@ async function saveReports(account, statuses, putIncidentStatus) {
   });
   await session.getState().signIn(account);
   connection.getState().connect(createFakeServices().controllers[0].deviceId);
-  await waitUntil(connection, state => state.client);
+  await waitForState(connection, state => state.client);
   for (const status of statuses) {
     await incident.getState().saveIncidentStatus(status);
   }
-  await waitUntil(
+  await waitForState(
     reportQueue,
     state => state.failedAttemptCount > 0 || state.reports.length === 0,
   );
@@ -58,13 +57,13 @@ async function saveReports(account, statuses, putIncidentStatus) {
 
 async function restartAndDeliver(storage) {
   const { reportQueue } = startApp(storage);
-  await waitUntil(reportQueue, state => state.reports.length > 0);
-  await waitUntil(reportQueue, state => state.reports.length === 0);
+  await waitForState(reportQueue, state => state.reports.length > 0);
+  await waitForState(reportQueue, state => state.reports.length === 0);
 }
 
 it('delivers reports queued offline once and in order after an app restart', async () => {
   const storage = await saveReports(
-    INSPECTOR,
+    INSPECTOR_ACCOUNT,
     ['onScene', 'working', 'cleared'],
     async () => NO_RESPONSE,
   );
@@ -80,7 +79,7 @@ it('delivers reports queued offline once and in order after an app restart', asy
 
 it('records a report once when the app resends it after a lost response', async () => {
   const storage = await saveReports(
-    INSPECTOR,
+    INSPECTOR_ACCOUNT,
     ['working'],
     async (...parameters) => {
       await backend.client.putIncidentStatus(...parameters);
@@ -93,15 +92,19 @@ it('records a report once when the app resends it after a lost response', async 
   expect(await backend.getChanges()).toHaveLength(1);
 });
 
-it("records a queued report as superseded by a colleague's newer one", async () => {
+it("records a queued report as superseded by another user's newer one", async () => {
   const storage = await saveReports(
-    INSPECTOR,
+    INSPECTOR_ACCOUNT,
     ['onScene'],
     async () => NO_RESPONSE,
   );
   // The backend dates a report up to one request's latency too late.
   await setTimeout(1000);
-  await saveReports(COLLEAGUE, ['cleared'], backend.client.putIncidentStatus);
+  await saveReports(
+    ADMIN_ACCOUNT,
+    ['cleared'],
+    backend.client.putIncidentStatus,
+  );
 
   await restartAndDeliver(storage);
 

@@ -91,7 +91,7 @@ it.each([
   },
 );
 
-it("supersedes a late report that races with a colleague's commit", async () => {
+it("supersedes a late report that races with another user's commit", async () => {
   const controllerId = generateControllerId();
   await inspector.putReport(controllerId);
   const newerReport = createReport(admin.userId, { incidentStatus: 'cleared' });

@@ -51,19 +51,28 @@ it.each([
   });
 });
 
-it.each(['down', 'hanging'])(
-  'answers in time while the database is %s, and then recovers',
-  async mode => {
+describe.each(['down', 'hanging'])('a database that is %s', mode => {
+  async function putReportsDuringOutage() {
+    // These requests fill the pool, so that the outage affects open connections.
     await runConcurrently(30, index => admin.putReport(`WB-${index}`));
-
     proxy.setMode(mode);
     const outcomes = await runConcurrently(30, () => admin.putReport('WB-1'));
     proxy.setMode('up');
+    return outcomes;
+  }
 
-    expect(outcomes).toEqual(Array(30).fill(SERVER_UNAVAILABLE));
+  it("fails every request within the app's timeout", async () => {
+    expect(await putReportsDuringOutage()).toEqual(
+      Array(30).fill(SERVER_UNAVAILABLE),
+    );
+  });
+
+  it('does not fail a request after the outage', async () => {
+    await putReportsDuringOutage();
+
     expect(await admin.putReport('WB-1')).toMatchObject({ result: 'ok' });
-  },
-);
+  });
+});
 
 it('rolls back a plate change whose connection is lost', async () => {
   await admin.putPlate('WB-1', 'AB-12-CD');

@@ -142,16 +142,23 @@ describe('attempt limits', () => {
     ]);
   });
 
-  it('blocks the correct password too, and says for how long', async () => {
+  it('blocks the correct password after 10 failures', async () => {
     await runConcurrently(10, () => failSignInFrom('192.0.2.2'));
 
-    const { body, headers } = await signInFrom('192.0.2.2', account);
+    const { body } = await signInFrom('192.0.2.2', account);
 
     expect(body.reasonCode).toBe('RATE_LIMITED');
+  });
+
+  it('sends a Retry-After of 15 minutes after 10 failures', async () => {
+    await runConcurrently(10, () => failSignInFrom('192.0.2.9'));
+
+    const { headers } = await signInFrom('192.0.2.9', account);
+
     expect(headers['retry-after'] / 60).toBeCloseTo(15, 0);
   });
 
-  it("does not lock an inspector out after a stranger's failures", async () => {
+  it('does not block an account after failures from another address', async () => {
     await runConcurrently(11, () => failSignInFrom('192.0.2.3'));
 
     expect((await signInFrom('192.0.2.4', account)).status).toBe(200);

@@ -7,10 +7,10 @@ import {
 import fc from 'fast-check';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
-const FIRST_MESSAGE = new Uint8Array(50).fill(1);
-const SECOND_MESSAGE = new Uint8Array(50).fill(2);
-const first = fragmentMessage(FIRST_MESSAGE, 20);
-const second = fragmentMessage(SECOND_MESSAGE, 20);
+const MESSAGE = new Uint8Array(50).fill(1);
+const OTHER_MESSAGE = new Uint8Array(50).fill(2);
+const fragments = fragmentMessage(MESSAGE, 20);
+const otherFragments = fragmentMessage(OTHER_MESSAGE, 20);
 
 function reassembleMessages(packets) {
   const reassembler = createReassembler();
@@ -34,7 +34,7 @@ it.each([20, 182, 244, 512])(
 );
 
 it('fills every packet but the last', () => {
-  expect(first.map(packet => packet.length)).toEqual([20, 20, 19]);
+  expect(fragments.map(packet => packet.length)).toEqual([20, 20, 19]);
 });
 
 it('refuses to fragment a message above 1,024 bytes', () => {
@@ -44,33 +44,51 @@ it('refuses to fragment a message above 1,024 bytes', () => {
 });
 
 it.each([
-  ['its first fragment is lost', [first[1], first[2]]],
-  ['a middle fragment is lost', [first[0], first[2]]],
-  ['its last fragment is lost', [first[0], first[1]]],
-  ['its fragments are reordered', [first[0], first[2], first[1]]],
-  ['a fragment is truncated', [first[0], first[1].subarray(0, 10), first[2]]],
-  ['a fragment belongs to another message', [first[0], second[1], first[2]]],
+  ['its first fragment is lost', [fragments[1], fragments[2]]],
+  ['a middle fragment is lost', [fragments[0], fragments[2]]],
+  ['its last fragment is lost', [fragments[0], fragments[1]]],
+  ['its fragments are reordered', [fragments[0], fragments[2], fragments[1]]],
+  [
+    'a fragment is truncated',
+    [fragments[0], fragments[1].subarray(0, 10), fragments[2]],
+  ],
+  [
+    'a fragment belongs to another message',
+    [fragments[0], otherFragments[1], fragments[2]],
+  ],
   [
     'it has a trailing byte',
-    [first[0], first[1], Uint8Array.of(...first[2], 0)],
+    [fragments[0], fragments[1], Uint8Array.of(...fragments[2], 0)],
   ],
   [
     'its length prefix exceeds the limit',
-    [Uint8Array.of(0, 0xff, 0xff, 1), first[1]],
+    [Uint8Array.of(0, 0xff, 0xff, 1), fragments[1]],
   ],
 ])('loses only one message when %s', (_, damagedPackets) => {
-  expect(reassembleMessages([...damagedPackets, ...second])).toEqual([
-    SECOND_MESSAGE,
+  expect(reassembleMessages([...damagedPackets, ...otherFragments])).toEqual([
+    OTHER_MESSAGE,
   ]);
 });
 
 it.each([
-  ['a duplicate first fragment', [first[0], first[0], first[1], first[2]]],
-  ['a duplicate middle fragment', [first[0], first[1], first[1], first[2]]],
-  ['a duplicate last fragment', [first[0], first[1], first[2], first[2]]],
-  ['an empty packet', [first[0], new Uint8Array(0), first[1], first[2]]],
+  [
+    'a duplicate first fragment',
+    [fragments[0], fragments[0], fragments[1], fragments[2]],
+  ],
+  [
+    'a duplicate middle fragment',
+    [fragments[0], fragments[1], fragments[1], fragments[2]],
+  ],
+  [
+    'a duplicate last fragment',
+    [fragments[0], fragments[1], fragments[2], fragments[2]],
+  ],
+  [
+    'an empty packet',
+    [fragments[0], new Uint8Array(0), fragments[1], fragments[2]],
+  ],
 ])('delivers a message once despite %s', (_, packets) => {
-  expect(reassembleMessages(packets)).toEqual([FIRST_MESSAGE]);
+  expect(reassembleMessages(packets)).toEqual([MESSAGE]);
 });
 
 it('delivers nothing from arbitrary packets, and then the next valid message', () => {
@@ -80,9 +98,7 @@ it('delivers nothing from arbitrary packets, and then the next valid message', (
   const property = fc.property(
     fc.array(fc.oneof(packet, fc.uint8Array())),
     packets => {
-      expect(reassembleMessages([...packets, ...first])).toEqual([
-        FIRST_MESSAGE,
-      ]);
+      expect(reassembleMessages([...packets, ...fragments])).toEqual([MESSAGE]);
     },
   );
 
@@ -90,12 +106,12 @@ it('delivers nothing from arbitrary packets, and then the next valid message', (
 });
 
 it('never delivers a mixture of two messages', () => {
-  const packets = fc.array(fc.constantFrom(...first, ...second), {
+  const packets = fc.array(fc.constantFrom(...fragments, ...otherFragments), {
     minLength: 20,
     maxLength: 40,
   });
   const property = fc.property(packets, mixedPackets => {
-    expect([FIRST_MESSAGE, SECOND_MESSAGE]).toEqual(
+    expect([MESSAGE, OTHER_MESSAGE]).toEqual(
       expect.arrayContaining(reassembleMessages(mixedPackets)),
     );
   });

@@ -36,8 +36,8 @@ function setAdminFlag({ signedGrant, privateKey }) {
   };
 }
 
-describe('has no effect:', () => {
-  it('a command without a grant', () => {
+describe('the controller', () => {
+  it('refuses a command without a grant', () => {
     const [controller] = createFakeControllers();
 
     const result = openRawConnection(controller).sendRequest(RAISE_BODY);
@@ -72,7 +72,7 @@ describe('has no effect:', () => {
       'INVALID_SIGNATURE',
       () => ({ ...createDevCredentials(), privateKey: OTHER_PRIVATE_KEY }),
     ],
-  ])('%s, refused as %s', (_, expectedResult, createCredentials) => {
+  ])('refuses %s as %s', (_, expectedResult, createCredentials) => {
     const [controller] = createFakeControllers();
     const connection = openRawConnection(controller, createCredentials());
 
@@ -85,7 +85,7 @@ describe('has no effect:', () => {
     expect(controller.executedCommands).toEqual([]);
   });
 
-  it('an unsigned command', () => {
+  it('refuses an unsigned command', () => {
     const [controller] = createFakeControllers();
     const connection = openAuthorizedConnection(controller);
 
@@ -98,7 +98,7 @@ describe('has no effect:', () => {
     expect(controller.executedCommands).toEqual([]);
   });
 
-  it('an altered request', () => {
+  it('refuses an altered request', () => {
     const [controller] = createFakeControllers();
     const connection = openAuthorizedConnection(controller);
     const { signature } = connection.createEnvelope(AMBER_BODY, 3);
@@ -110,7 +110,7 @@ describe('has no effect:', () => {
     expect(controller.executedCommands).toEqual([]);
   });
 
-  it('a request replayed on the same connection', () => {
+  it('does not run a request replayed on the same connection', () => {
     const [controller] = createFakeControllers();
     const connection = openAuthorizedConnection(controller);
     const envelope = connection.createEnvelope(AMBER_BODY);
@@ -121,7 +121,7 @@ describe('has no effect:', () => {
     expect(controller.executedCommands).toEqual([AMBER_ON]);
   });
 
-  it('a request replayed on another connection', () => {
+  it('refuses a request replayed on another connection', () => {
     const [controller] = createFakeControllers();
     const credentials = createDevCredentials();
     const envelope = openAuthorizedConnection(
@@ -138,7 +138,7 @@ describe('has no effect:', () => {
     expect(controller.executedCommands).toEqual([]);
   });
 
-  it('a request replayed on another controller, even with the same nonce', () => {
+  it('refuses a request replayed on another controller, even with the same nonce', () => {
     const [controller, otherController] = createFakeControllers({
       createNonce: () => new Uint8Array(16),
     });
@@ -157,7 +157,7 @@ describe('has no effect:', () => {
     expect(otherController.executedCommands).toEqual([]);
   });
 
-  it('chunks that do not match the signed hash', () => {
+  it('refuses chunks that do not match the signed hash', () => {
     const [controller] = createFakeControllers();
     const connection = openAuthorizedConnection(controller);
     connection.sendRequest(
@@ -172,7 +172,7 @@ describe('has no effect:', () => {
     expect(controller.getState().content).toBeNull();
   });
 
-  it('a plate change by a non-admin', () => {
+  it('refuses a plate change by a non-admin while an admin is connected', () => {
     const [controller] = createFakeControllers();
     openAuthorizedConnection(
       controller,
@@ -228,7 +228,7 @@ describe('request ids', () => {
   });
 
   it.each([STATUS_BODY, RAISE_BODY])(
-    'does not let an unsigned %j use up ids',
+    'does not let an unsigned %j consume request ids',
     body => {
       const connection = openAuthorizedConnection(createFakeControllers()[0]);
       connection.sendEnvelope({

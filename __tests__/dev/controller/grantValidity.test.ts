@@ -23,7 +23,7 @@ describe('grant validity', () => {
     ).toBe('OK');
   });
 
-  it('honours a grant for the whole connection', () => {
+  it('accepts commands after the grant expires on an open connection', () => {
     const [controller] = createFakeControllers();
     const connection = openAuthorizedConnection(controller);
     jest.advanceTimersByTime(8 * DAY_MS);
@@ -45,11 +45,11 @@ describe('grant validity', () => {
   });
 
   it.each([
-    ['a trusted', undefined, 'GRANT_EXPIRED'],
-    ['an untrusted', OTHER_PRIVATE_KEY, 'OK'],
+    ['a trusted', 'GRANT_EXPIRED', undefined],
+    ['an untrusted', 'OK', OTHER_PRIVATE_KEY],
   ])(
-    'after %s grant from 8 days later, judges by the stored clock',
-    (_, signingKey, expectedResult) => {
+    'after %s grant from 8 days later, answers a current grant with %s',
+    (_, expectedResult, signingKey) => {
       const [controller] = createFakeControllers();
       const laterCredentials = createDevCredentials({
         issuedAtMs: Date.now() + 8 * DAY_MS,

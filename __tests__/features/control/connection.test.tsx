@@ -28,9 +28,9 @@ it('shows the plate, the connection state and the status time', async () => {
 
   await renderConnectedApp();
 
-  expect(
-    screen.getAllByText(/^(VX-482-K|Connected|Status 14:32:05)$/),
-  ).toHaveLength(3);
+  expect(screen.getByText('VX-482-K')).toBeOnTheScreen();
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+  expect(screen.getByText('Status 14:32:05')).toBeOnTheScreen();
 });
 
 it('labels a status of 15 s old as stale', async () => {
@@ -76,14 +76,14 @@ describe('a lost connection', () => {
   });
 });
 
-describe('the screen', () => {
-  it('stays awake while Control is open and connected', async () => {
+describe('keep-awake', () => {
+  it('is enabled while Control is open and connected', async () => {
     const { device } = await renderConnectedApp();
 
     expect(device.isKeepAwakeEnabled).toBe(true);
   });
 
-  it('may sleep on another tab', async () => {
+  it('is disabled on another tab', async () => {
     const { device } = await renderConnectedApp();
 
     await openTab('Status');
@@ -91,7 +91,7 @@ describe('the screen', () => {
     expect(device.isKeepAwakeEnabled).toBe(false);
   });
 
-  it('may sleep when the connection is lost', async () => {
+  it('is disabled when the connection is lost', async () => {
     const { device } = await renderLostConnection();
 
     expect(device.isKeepAwakeEnabled).toBe(false);

@@ -165,7 +165,7 @@ describe('quick text', () => {
     expect(getDisplayedContent(app).name).toBe('RITSEN');
   });
 
-  it('takes over a search without results, in capitals', async () => {
+  it('starts from a search query without results, in upper case', async () => {
     await renderConnectedApp();
     await pressButton('Choose content');
     await typeText('Search', 'ritsen');

@@ -60,7 +60,7 @@ it.each([
   expect(getOpenAlert(app).title).toBe(expectedTitle);
 });
 
-it('sends nothing when the question is cancelled', async () => {
+it('sends nothing when the confirmation is cancelled', async () => {
   const app = await renderConnectedApp();
 
   await pressButton('Raise');

@@ -21,8 +21,10 @@ it.each([
   ['up', null, false],
 ])(
   'with mastState %s and parkingBrake %s, isMastUnsecured is %s',
-  (mastState, parkingBrake, expected) => {
-    expect(isMastUnsecured({ mastState, parkingBrake })).toBe(expected);
+  (mastState, parkingBrake, expectedIsUnsecured) => {
+    expect(isMastUnsecured({ mastState, parkingBrake })).toBe(
+      expectedIsUnsecured,
+    );
   },
 );
 

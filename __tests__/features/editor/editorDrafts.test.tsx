@@ -109,7 +109,7 @@ describe('after the app is killed', () => {
   });
 });
 
-it('says so when neither the draft nor its animation can be read', async () => {
+it('shows an error when neither the draft nor its animation can be read', async () => {
   await renderRestartedApp(app);
   jest.spyOn(app.storage, 'getItem').mockResolvedValue('{');
 
@@ -137,7 +137,7 @@ it('leaves no draft when every edit is undone', async () => {
 });
 
 describe('session expiry', () => {
-  it('opens Sign-in without a question', async () => {
+  it('opens Sign-in without an alert', async () => {
     await expireSession();
 
     expect(screen.getByText('Your session has expired')).toBeOnTheScreen();
@@ -153,7 +153,7 @@ describe('session expiry', () => {
     expect(countCanvasPixels()).toBe(16);
   });
 
-  it('keeps the draft when Save is answered too late', async () => {
+  it('keeps the draft when Save is chosen after the expiry', async () => {
     await pressButton('Back');
     await expireSession();
     await answerAlert(app, 'Save');

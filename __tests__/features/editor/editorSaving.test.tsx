@@ -25,7 +25,7 @@ beforeEach(async () => {
   await openNewAnimation('Arrow L');
 });
 
-it('goes back without a question when nothing changed', async () => {
+it('closes on Back without an alert when nothing changed', async () => {
   await pressButton('Back');
 
   expect(queryCanvas()).toBeNull();
@@ -44,7 +44,7 @@ describe('Back with unsaved changes', () => {
     await pressButton('Back');
   });
 
-  it('keeps the work open on Cancel', async () => {
+  it('keeps the drawing on Cancel', async () => {
     await answerAlert(app, 'Cancel');
 
     expect(countCanvasPixels()).toBe(5);
@@ -74,8 +74,11 @@ describe('a failed write', () => {
     await pressButton('Save');
   });
 
-  it('shows an error and keeps the work open', () => {
+  it('shows an error', () => {
     expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+  });
+
+  it('keeps the drawing', () => {
     expect(countCanvasPixels()).toBe(5);
   });
 

@@ -52,7 +52,7 @@ describe('the size filter', () => {
     expect(listCellLabels()).toEqual([WIDE_LABEL, SQUARE_LABEL]);
   });
 
-  it('says so when it hides every animation', async () => {
+  it('shows the hidden count when it hides every animation', async () => {
     await renderLibrary([SQUARE, WIDE]);
 
     await selectOption('Size filter', '64×32');
@@ -62,7 +62,7 @@ describe('the size filter', () => {
     ).toBeOnTheScreen();
   });
 
-  it('widens when an animation of another size is saved', async () => {
+  it('is cleared when an animation of another size is saved', async () => {
     const app = await renderLibrary([SQUARE]);
     await selectOption('Size filter', '48×48');
 

@@ -23,7 +23,7 @@ describe('a scene preset', () => {
     ['Pass left', 1, 'pass-left', 'left'],
     ['Pass right', 2, 'pass-right', 'right'],
   ])(
-    '%s protects the scene on vehicle %i in two taps',
+    '%s sets the signals, display, mast and incident status of vehicle %i',
     async (name, controllerIndex, imageId, arrow) => {
       const { controller } = await renderConnectedApp({ controllerIndex });
 
@@ -82,7 +82,7 @@ describe('a scene preset', () => {
 });
 
 describe('the sheet', () => {
-  it('lists what will happen', async () => {
+  it('lists each setting of the preset', async () => {
     await renderConnectedApp();
 
     await pressButton('Accident');
@@ -156,7 +156,7 @@ describe('with the parking brake off', () => {
 });
 
 describe('Pack up', () => {
-  it('clears the scene and leaves amber on', async () => {
+  it('resets the display, arrow, mast and incident status, but not amber', async () => {
     const { controller } = await renderVehicleInState({
       mastState: 'up',
       mastPositionPercent: 100,

@@ -62,7 +62,7 @@ it('keeps the typed plate after a failure', async () => {
 });
 
 describe('when only the backend confirmed', () => {
-  it('says so', async () => {
+  it('says that the vehicle has not confirmed the plate', async () => {
     await sendPlate('ab-12-cd', { controllerMode: 'refuse' });
 
     expect(

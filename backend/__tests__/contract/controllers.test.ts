@@ -58,7 +58,7 @@ describe.each(BACKEND_IMPLEMENTATIONS)('%s backend', (_name, startBackend) => {
       });
     });
 
-    it('records who changed what, and where', async () => {
+    it('records the user, status, plate and position of a report', async () => {
       const gpsPosition = { latitude: 52.0907, longitude: 0 };
       await admin.putPlate(controllerId, 'VX-482-K');
 
@@ -133,7 +133,7 @@ describe.each(BACKEND_IMPLEMENTATIONS)('%s backend', (_name, startBackend) => {
       expect(await putChange()).toEqual(createRefusal('CHANGE_ID_CONFLICT'));
     });
 
-    it("records a late report as superseded by a colleague's newer one", async () => {
+    it("records a late report as superseded by another user's newer one", async () => {
       await admin.putReport(controllerId, { incidentStatus: 'cleared' });
 
       const { body } = await inspector.putReport(
@@ -153,7 +153,7 @@ describe.each(BACKEND_IMPLEMENTATIONS)('%s backend', (_name, startBackend) => {
 
     it.each([
       [
-        "a colleague's older report",
+        "another user's older report",
         () => admin.putReport(controllerId, ONE_HOUR_LATE),
       ],
       ["the same user's report", () => inspector.putReport(controllerId)],
@@ -187,14 +187,16 @@ describe.each(BACKEND_IMPLEMENTATIONS)('%s backend', (_name, startBackend) => {
 
     it("supersedes each of a user's queued reports", async () => {
       await admin.putReport(controllerId);
-      await inspector.putReport(controllerId, ONE_HOUR_LATE);
 
-      const { body } = await inspector.putReport(
-        controllerId,
-        TEN_MINUTES_LATE,
-      );
+      const outcomes = [
+        await inspector.putReport(controllerId, ONE_HOUR_LATE),
+        await inspector.putReport(controllerId, TEN_MINUTES_LATE),
+      ];
 
-      expect(body.isSuperseded).toBe(true);
+      expect(outcomes.map(({ body }) => body.isSuperseded)).toEqual([
+        true,
+        true,
+      ]);
     });
   });
 

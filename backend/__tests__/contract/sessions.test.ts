@@ -93,12 +93,14 @@ describe.each(BACKEND_IMPLEMENTATIONS)('%s backend', (_name, startBackend) => {
   });
 
   it("keeps the user's other session on sign-out", async () => {
-    const firstPhone = await signInUser(client, INSPECTOR_ACCOUNT);
-    const secondPhone = await signInUser(client, INSPECTOR_ACCOUNT);
+    const firstSession = await signInUser(client, INSPECTOR_ACCOUNT);
+    const secondSession = await signInUser(client, INSPECTOR_ACCOUNT);
 
-    await client.revokeSession(firstPhone.idToken);
+    await client.revokeSession(firstSession.idToken);
 
-    expect(await secondPhone.refreshSession()).toMatchObject({ result: 'ok' });
+    expect(await secondSession.refreshSession()).toMatchObject({
+      result: 'ok',
+    });
   });
 
   it.each([

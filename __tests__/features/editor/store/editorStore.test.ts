@@ -209,7 +209,7 @@ describe('any sequence of edits', () => {
     );
   });
 
-  it('gives valid content', () => {
+  it('leaves content that satisfies displayContentSchema', () => {
     fc.assert(
       fc.property(actionsArbitrary, actions => {
         const editor = createTestEditor(['a', 'b']);

@@ -268,25 +268,43 @@ describe('shapes', () => {
     );
   });
 
-  it('draws any ellipse symmetric and up to all four sides', () => {
+  /** Draws an ellipse from `ORIGIN` to `corner`, in a bitmap that ends at `corner`. */
+  function drawFullSizeEllipse(corner) {
+    const bitmap = createBitmap({ width: corner.x + 1, height: corner.y + 1 });
+    return drawStroke(
+      bitmap,
+      { tool: 'shape', shape: 'ellipse' },
+      ORIGIN,
+      corner,
+    );
+  }
+
+  it('draws any ellipse up to all four sides', () => {
     fc.assert(
       fc.property(cornerArbitrary, corner => {
-        const size = { width: corner.x + 1, height: corner.y + 1 };
-
-        const ellipse = drawStroke(
-          createBitmap(size),
-          { tool: 'shape', shape: 'ellipse' },
-          ORIGIN,
-          corner,
-        );
-
-        expect(getLitBounds(ellipse)).toEqual({ ...ORIGIN, ...size });
-        expect(mirrorBitmap(ellipse, 'horizontal')).toEqual(ellipse);
-        expect(mirrorBitmap(ellipse, 'vertical')).toEqual(ellipse);
+        expect(getLitBounds(drawFullSizeEllipse(corner))).toEqual({
+          ...ORIGIN,
+          width: corner.x + 1,
+          height: corner.y + 1,
+        });
       }),
       { seed: 1 },
     );
   });
+
+  it.each(['horizontal', 'vertical'])(
+    'draws any ellipse with %s symmetry',
+    axis => {
+      fc.assert(
+        fc.property(cornerArbitrary, corner => {
+          const ellipse = drawFullSizeEllipse(corner);
+
+          expect(mirrorBitmap(ellipse, axis)).toEqual(ellipse);
+        }),
+        { seed: 1 },
+      );
+    },
+  );
 
   it('closes the outline of any ellipse, so that a fill stays outside it', () => {
     const bitmap = createBitmap({ width: 48, height: 48 });

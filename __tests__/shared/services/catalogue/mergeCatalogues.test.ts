@@ -28,7 +28,7 @@ function listNames({ images }) {
 }
 
 describe('mergeCatalogues', () => {
-  it('lets a newer bundled catalogue win over an older download', () => {
+  it('prefers a newer bundled catalogue to an older download', () => {
     expect(listNames(mergeCatalogues(BUNDLED, [OLDER_DOWNLOAD]))).toEqual([
       'Arrow 3',
       'Cross 3',

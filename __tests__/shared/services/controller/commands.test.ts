@@ -83,7 +83,7 @@ it('does not resend a command that timed out', async () => {
   expect(getRequestTypes()).toEqual(['moveMast', 'getStatus']);
 });
 
-it('learns the effect of a command whose acknowledgement was lost', async () => {
+it('reads the status after a command whose acknowledgement was lost', async () => {
   const { client, statuses, setInjector } = await connectClient();
   setInjector(
     createInjector('response', { type: 'drop' }, index => index === 0),

@@ -56,7 +56,7 @@ describe('closing', () => {
     expect(await client.sendCommand(STOP)).toEqual(createRefusal('LINK_LOST'));
   });
 
-  it('leaves no timer behind', async () => {
+  it('clears every timer', async () => {
     const link = await connectClient();
     link.setInjector(
       createInjector('response', { type: 'delay', delayMs: 2000 }),

@@ -60,7 +60,7 @@ describe('readCatalogue', () => {
     },
   );
 
-  it('asks again for a page that was lost', async () => {
+  it('repeats the request for a lost page', async () => {
     const { client, controller, setInjector } = await connectClient();
     controller.setCatalogue(createCatalogue(2));
     setInjector(

@@ -177,7 +177,7 @@ describe('acknowledgement', () => {
     expect(outcome.value).toEqual(OK);
   });
 
-  it('is not imitated by arbitrary bytes with a valid checksum', async () => {
+  it('is not decoded from arbitrary bytes with a valid checksum', async () => {
     const { link, outcome } = await startUnacknowledgedCommand();
     const messages = fc.sample(
       fc.uint8Array({ maxLength: 60, max: 60, size: 'max' }),

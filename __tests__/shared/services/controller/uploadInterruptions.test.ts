@@ -81,7 +81,7 @@ it.each([
   expect(outcome.value).toEqual(OK);
 });
 
-it('outlasts 5 s while it makes progress', async () => {
+it('does not time out while it makes progress', async () => {
   const link = await connectClient();
   link.setInjector(
     createInjector('response', { type: 'delay', delayMs: 4000 }),
