@@ -84,7 +84,7 @@ export function createControllerSession(
 
   function executeRequest(body: RequestBody): ResultCode {
     if (body.$case === 'authorize') {
-      // The app may have restarted on an open link, and then knows none of its earlier requests.
+      // The app may have restarted on an open link, and then has no record of its earlier requests.
       uploadReceiver.forgetUpload();
       sender.setOwnContent(null);
       return ResultCode.OK;

@@ -16,7 +16,7 @@ interface RequestAuthorizer {
   getLastRequestId(): number;
   /** Whether `envelope` repeats the last accepted request byte for byte. */
   isRepeat(envelope: RequestEnvelope): boolean;
-  /** Checks grant and signature. Only OK uses up `requestId` and, for `authorize`, stores the grant. */
+  /** Checks grant and signature. Only OK consumes `requestId` and, for `authorize`, stores the grant. */
   authorizeRequest(
     envelope: RequestEnvelope,
     requestId: number,

@@ -29,7 +29,7 @@ interface Upload {
   result: ResultCode | null;
 }
 
-/** Receives one connection's uploads, and remembers the result of the latest. */
+/** Receives one connection's uploads, and stores the result of the latest. */
 interface UploadReceiver {
   startUpload(requestId: number, request: ShowContent): void;
   receiveChunk(packet: Uint8Array): void;
