@@ -105,3 +105,18 @@ it('does not resume an upload on progress that was held back for ten minutes', a
 
   expect(app.controller.executedCommands).toEqual([]);
 });
+
+it("does not run a preset's Raise when the phone is unlocked ten minutes later", async () => {
+  const app = await createConnectedApp();
+  injectFirstPacketFault(app, 'response', { type: 'delay', delayMs: 200 });
+  app.stores.presetRun.getState().startRun('Scene', [
+    { control: 'amber', amber: 'on' },
+    { control: 'mast', action: 'raise' },
+  ]);
+  await advanceTime();
+
+  suspendApp(app, 600_000);
+  await advanceTime(5000);
+
+  expect(app.controller.getState().mastState).toBe('down');
+});

@@ -15,6 +15,9 @@ import type { DisplayStore } from './displayStore';
 import type { IncidentStore } from './incidentStore';
 import { observeStore } from './observeStore';
 
+/** Longer than the slowest upload. A step exceeds it when the system suspends the app. */
+const MAX_STEP_DURATION_MS = 60_000;
+
 export interface PresetRunState {
   /** The running or most recent preset on this vehicle. */
   run: PresetRun | null;
@@ -124,7 +127,14 @@ export function createPresetRunStore({
     // This object's identity ties the result below to this attempt at the step.
     const runningOutcome: StepOutcome = { result: 'running' };
     setOutcome(step => step === nextStep, runningOutcome);
+    const startTimeMs = Date.now();
     const finalOutcome = await executeStep(nextStep);
+    if (Date.now() - startTimeMs > MAX_STEP_DURATION_MS) {
+      setOutcome(({ outcome }) => outcome.result === 'waiting', {
+        result: 'notRun',
+        cause: 'expired',
+      });
+    }
     setOutcome(step => step.outcome === runningOutcome, finalOutcome);
     await runNextStep();
   }

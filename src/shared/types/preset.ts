@@ -45,7 +45,7 @@ export type StepOutcome =
   | { result: 'overridden' }
   | {
       result: 'notRun';
-      cause: 'contentUnavailable' | 'displayFailed' | 'linkLost';
+      cause: 'contentUnavailable' | 'displayFailed' | 'expired' | 'linkLost';
     };
 
 export type RunStep = PresetStep & { outcome: StepOutcome };
