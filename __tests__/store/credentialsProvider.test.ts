@@ -1,3 +1,4 @@
+import { createFakeControllers } from '../../dev/controller/fakeFleet';
 import { advanceClockByDays } from '../support/clock';
 import { AMBER_ON } from '../support/commands';
 import {
@@ -105,4 +106,15 @@ it('stores no key when the grant arrives after sign-out', async () => {
   await advanceTime();
 
   expect(await app.keychain.getPrivateKey()).toBeNull();
+});
+
+it('requests a new grant after a controller has refused the stored one', async () => {
+  const app = await createSignedInApp({
+    controllers: createFakeControllers({ trustedPublicKeys: [] }),
+  });
+  const createAccessGrant = jest.spyOn(app.backendClient, 'createAccessGrant');
+
+  await connectVehicle(app);
+
+  expect(createAccessGrant).toHaveBeenCalledTimes(1);
 });

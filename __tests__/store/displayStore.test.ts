@@ -96,3 +96,20 @@ it('drops the chosen content on a switch to another vehicle', async () => {
 
   expect(getDisplay(app).chosenContent).toBeNull();
 });
+
+it('encodes content when it is chosen, so that Send reads no pixels', async () => {
+  const app = await createConnectedApp();
+  const image = getSystemImage('lane-closed');
+  const getPixels = jest.fn(() => image.frames[0].pixels);
+  const frame = Object.defineProperty({ ...image.frames[0] }, 'pixels', {
+    get: getPixels,
+  });
+  const content = { ...image, frames: [frame] };
+  getDisplay(app).chooseContent(content);
+  await advanceTime();
+  getPixels.mockClear();
+
+  getDisplay(app).sendContent(content);
+
+  expect(getPixels).not.toHaveBeenCalled();
+});

@@ -46,3 +46,13 @@ it('does not send the plate to a vehicle that was connected during the backend c
 
   expect(app.controllers[1].executedCommands).toEqual([]);
 });
+
+it('ends the session on a 401', async () => {
+  const app = await createConnectedApp({ account: ADMIN });
+  app.backend.revokeAllSessions();
+
+  app.stores.plate.getState().changePlate('AB-12-CD');
+  await advanceTime();
+
+  expect(app.stores.session.getState().session).toBeNull();
+});

@@ -188,3 +188,21 @@ describe('across sessions', () => {
     expect(putIncidentStatus).not.toHaveBeenCalled();
   });
 });
+
+it("says so when a colleague's newer report supersedes a delayed one", async () => {
+  const app = await createConnectedApp();
+  const colleagueApp = await createConnectedApp({
+    backend: app.backend,
+    account: ADMIN,
+  });
+  jest
+    .spyOn(app.backendClient, 'putIncidentStatus')
+    .mockResolvedValueOnce({ result: 'unavailable', cause: 'network' });
+  await saveIncidentStatus(app, 'onScene');
+
+  await saveIncidentStatus(colleagueApp, 'cleared', 2000);
+
+  expect(getToast(app).text).toBe(
+    'Your report has arrived, but a colleague’s newer one stands',
+  );
+});

@@ -73,3 +73,9 @@ export async function chooseContent(name) {
   await typeText(/^Search/, name);
   await pressButton(new RegExp(`^${name},`));
 }
+
+/** On Control. */
+export async function runPreset(name) {
+  await pressButton(name);
+  await pressButton('Start');
+}

@@ -159,7 +159,7 @@ export const changeResponseSchema = controllerRecordSchema.extend({
 export type ChangeResponse = z.infer<typeof changeResponseSchema>;
 
 /** One entry of the change feed. */
-export const changeSchema = z.object({
+const changeSchema = z.object({
   changeId: z.uuid(),
   type: z.enum(['incidentStatus', 'plate']),
   controllerId: controllerIdSchema,

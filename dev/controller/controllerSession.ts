@@ -85,7 +85,7 @@ export function createControllerSession(
   function executeRequest(body: RequestBody): ResultCode {
     if (body.$case === 'authorize') {
       // The app may have restarted on an open link, and then has no record of its earlier requests.
-      uploadReceiver.forgetUpload();
+      uploadReceiver.clearUpload();
       sender.setOwnContent(null);
       return ResultCode.OK;
     }

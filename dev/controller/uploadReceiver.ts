@@ -34,7 +34,7 @@ interface UploadReceiver {
   startUpload(requestId: number, request: ShowContent): void;
   receiveChunk(packet: Uint8Array): void;
   supersedeUpload(): void;
-  forgetUpload(): void;
+  clearUpload(): void;
 }
 
 export function createUploadReceiver(
@@ -156,7 +156,7 @@ export function createUploadReceiver(
         refuseUpload(latestUpload, ResultCode.SUPERSEDED);
       }
     },
-    forgetUpload() {
+    clearUpload() {
       latestUpload = null;
     },
   };

@@ -143,3 +143,8 @@ body {
 .alert button.destructive {
   color: #ff8a8a;
 }
+
+#panel svg {
+  width: 100%;
+  max-height: 46dvh;
+}

@@ -9,6 +9,7 @@ import { MovingMastBanner } from '../features/control/components/MovingMastBanne
 import { SheetProvider } from '../shared/components/SheetProvider';
 import { colors } from '../shared/constants/theme';
 import { useAppStore } from '../store/useAppStore';
+import { SetBannerHeightContext } from './BannerHeightContext';
 import { RootStack } from './RootStack';
 import { ToastHost } from './ToastHost';
 
@@ -17,11 +18,12 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DarkTheme.colors, background: colors.screen },
 };
 
-/** From bottom to top: screens, sheets, the Stop banner and toasts. */
+/** From bottom to top: screens, sheets, toasts and the Stop banner. */
 export function AppNavigator(): ReactElement | null {
   const isRestored = useAppStore('session', state => state.isRestored);
   const navigationRef = useNavigationContainerRef();
   const [routeName, setRouteName] = useState<string>();
+  const [bannerHeight, setBannerHeight] = useState(0);
 
   if (!isRestored) {
     return null;
@@ -35,12 +37,16 @@ export function AppNavigator(): ReactElement | null {
     >
       <SheetProvider
         overlay={
-          <MovingMastBanner isControlFocused={routeName === 'Control'} />
+          <>
+            <ToastHost bannerHeight={bannerHeight} />
+            <MovingMastBanner isControlFocused={routeName === 'Control'} />
+          </>
         }
       >
-        <RootStack />
+        <SetBannerHeightContext value={setBannerHeight}>
+          <RootStack />
+        </SetBannerHeightContext>
       </SheetProvider>
-      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { UnsecuredMastBanner } from '../features/control/components/UnsecuredMastBanner';
@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../shared/components/Icon';
 import { Touchable } from '../shared/components/Touchable';
 import { colors, TAB_BAR_HEIGHT } from '../shared/constants/theme';
 import type { TabParamList } from '../shared/types/navigation';
+import { SetBannerHeightContext } from './BannerHeightContext';
 
 const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: 'Vehicles', icon: 'car-pickup' },
@@ -25,14 +26,19 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const setBannerHeight = useContext(SetBannerHeightContext);
   const activeName = state.routes[state.index].name;
 
   return (
     <>
-      {(activeName === 'Vehicles' || activeName === 'Library') && (
-        <DraftBanner />
-      )}
-      <UnsecuredMastBanner />
+      <View
+        onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
+      >
+        {(activeName === 'Vehicles' || activeName === 'Library') && (
+          <DraftBanner />
+        )}
+        <UnsecuredMastBanner />
+      </View>
       <View
         role="tablist"
         style={[styles.bar, { paddingBottom: insets.bottom }]}

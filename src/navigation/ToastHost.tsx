@@ -50,15 +50,22 @@ function renderToast({
 
 const TOAST_CONFIG: ToastConfig = { app: renderToast };
 
+interface ToastHostProps {
+  /** The height in dp of the banners on the tab bar. */
+  bannerHeight: number;
+}
+
 /** Shows the feedback store's toasts above the tab bar, at the other end of the screen from Stop. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ bannerHeight }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
   const toast = useAppStore('feedback', state => state.toast);
+  const dismissToast = useAppStore('feedback', state => state.dismissToast);
 
   useEffect(() => {
-    if (toast !== null) {
+    if (toast === null) {
+      Toast.hide();
+    } else {
       Toast.show({ props: toast });
-      return () => Toast.hide();
     }
   }, [toast]);
 
@@ -67,7 +74,10 @@ export function ToastHost(): ReactElement {
       config={TOAST_CONFIG}
       type="app"
       position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + spacing.md}
+      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + bannerHeight + spacing.md}
+      // The library avoids the keyboard on iOS only; `SheetProvider` does so on both platforms.
+      avoidKeyboard={false}
+      onHide={dismissToast}
     />
   );
 }

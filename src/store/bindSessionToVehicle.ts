@@ -1,48 +1,36 @@
 import { combineLatest, filter } from 'rxjs';
-import { isMastMoving } from '../shared/types/status';
-import {
-  type ConnectionStore,
-  selectActiveController,
-} from './connectionStore';
+import type { ConnectionStore } from './connectionStore';
+import type { MastStore } from './mastStore';
 import { observeStore } from './observeStore';
+import type { PresetRunStore } from './presetRunStore';
 import { selectUserId, type SessionStore } from './sessionStore';
-import type { StatusStore } from './statusStore';
 
 interface Dependencies {
   session: SessionStore;
   connection: ConnectionStore;
-  status: StatusStore;
+  mast: MastStore;
+  presetRun: PresetRunStore;
 }
 
-/** A session's end disconnects the vehicle. An expired session ends only once the mast is at rest. */
+/** A session's end disconnects the vehicle. An expired session ends only once the mast has stopped. */
 export function bindSessionToVehicle({
   session,
   connection,
-  status,
+  mast,
+  presetRun,
 }: Dependencies): void {
-  observeStore(session, selectUserId).subscribe(() =>
-    connection.getState().disconnect(),
-  );
+  observeStore(session, selectUserId).subscribe(() => {
+    connection.getState().disconnect();
+    presetRun.getState().dismissRun();
+  });
 
   combineLatest({
     isExpired: observeStore(
       session,
       state => state.isExpired && state.session !== null,
     ),
-    hasVehicle: observeStore(
-      connection,
-      state => selectActiveController(state) !== null,
-    ),
-    isMoving: observeStore(
-      status,
-      ({ snapshot }) => snapshot !== null && isMastMoving(snapshot.mastState),
-    ),
+    mayBeMoving: observeStore(mast, state => state.mayBeMoving),
   })
-    .pipe(
-      filter(
-        ({ isExpired, hasVehicle, isMoving }) =>
-          isExpired && !(hasVehicle && isMoving),
-      ),
-    )
+    .pipe(filter(({ isExpired, mayBeMoving }) => isExpired && !mayBeMoving))
     .subscribe(() => session.getState().clearSession());
 }

@@ -38,14 +38,17 @@ export function createCatalogueStore({
   const repository = createCatalogueRepository(records);
   const bundledCatalogue = getBundledCatalogue();
   const enqueueUpdate = createTaskQueue();
-  let stored: StoredDownloads = { downloads: [], isComplete: true };
+  let currentDownloads: StoredDownloads = { downloads: [], isComplete: true };
   let loadPromise: Promise<void> | undefined;
 
   function applyDownloads(storedDownloads: StoredDownloads): void {
-    stored = storedDownloads;
-    if (stored.downloads.length > 0) {
+    currentDownloads = storedDownloads;
+    if (currentDownloads.downloads.length > 0) {
       store.setState({
-        catalogue: mergeCatalogues(bundledCatalogue, stored.downloads),
+        catalogue: mergeCatalogues(
+          bundledCatalogue,
+          currentDownloads.downloads,
+        ),
       });
     }
   }
@@ -53,11 +56,17 @@ export function createCatalogueStore({
   /** Incomplete downloads do not count, so that the next connection repairs them. */
   function isNewerVersion(version: number): boolean {
     const { catalogue } = store.getState();
-    return version > (stored.isComplete ? catalogue : bundledCatalogue).version;
+    return (
+      version >
+      (currentDownloads.isComplete ? catalogue : bundledCatalogue).version
+    );
   }
 
   async function saveDownload(download: Catalogue): Promise<void> {
-    const retainedDownloads = omitReplacedImages(stored.downloads, download);
+    const retainedDownloads = omitReplacedImages(
+      currentDownloads.downloads,
+      download,
+    );
     try {
       await repository.writeDownload(download, retainedDownloads);
       applyDownloads({
@@ -67,7 +76,9 @@ export function createCatalogueStore({
     } catch (error) {
       showWriteError(error);
     }
-    await repository.removeOtherImages(stored.downloads).catch(reportError);
+    await repository
+      .removeOtherImages(currentDownloads.downloads)
+      .catch(reportError);
   }
 
   const store = createStore<CatalogueState>((_, get) => ({

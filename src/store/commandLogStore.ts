@@ -23,6 +23,7 @@ export interface CommandLogState {
   /** The signed-in user's entries, newest first. */
   entries: CommandLogEntry[];
   isLoaded: boolean;
+  /** Replaces an earlier entry with the same id. */
   addEntry(entry: NewEntry): void;
   recordOutcome(entryId: string, outcome: CommandOutcome): Promise<void>;
 }
@@ -116,7 +117,7 @@ export function createCommandLogStore({
         result: 'pending',
         message: null,
       };
-      setEntries([entry, ...get().entries]);
+      setEntries([entry, ...get().entries.filter(other => other.id !== id)]);
       writeEntry(entry);
     },
 

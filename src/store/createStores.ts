@@ -17,6 +17,7 @@ import { createDraftStore, type DraftStore } from './draftStore';
 import { createFeedbackStore, type FeedbackStore } from './feedbackStore';
 import { createIncidentStore, type IncidentStore } from './incidentStore';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
+import { createMastStore, type MastStore } from './mastStore';
 import { observeStore } from './observeStore';
 import { createPlateStore, type PlateStore } from './plateStore';
 import { createPresetRunStore, type PresetRunStore } from './presetRunStore';
@@ -46,6 +47,7 @@ export interface Stores {
   feedback: FeedbackStore;
   incident: IncidentStore;
   library: LibraryStore;
+  mast: MastStore;
   plate: PlateStore;
   preset: PresetStore;
   presetRun: PresetRunStore;
@@ -129,12 +131,21 @@ export function createStores(services: Services): Stores {
   });
   const presetRun = createPresetRunStore({
     connection,
+    status,
     command,
     display,
     incident,
+    reportQueue,
+  });
+  const mast = createMastStore({
+    connection,
+    status,
+    command,
+    presetRun,
+    feedback,
   });
 
-  bindSessionToVehicle({ session, connection, status });
+  bindSessionToVehicle({ session, connection, mast, presetRun });
   observeStore(connection, state => state.client).subscribe(client => {
     if (client !== null) {
       catalogue.getState().updateCatalogue(client);
@@ -160,6 +171,7 @@ export function createStores(services: Services): Stores {
     feedback,
     incident,
     library,
+    mast,
     plate,
     preset,
     presetRun,

@@ -48,7 +48,7 @@ function deriveKeyPair(privateKey: Uint8Array): KeyPair {
   };
 }
 
-/** Keeps the phone's key and access grant in step with the session. */
+/** Keeps the phone's key and access grant synchronised with the session. */
 export function createCredentialsProvider(
   { backendClient, keychain }: Pick<Services, 'backendClient' | 'keychain'>,
   { records, session, feedback }: Dependencies,

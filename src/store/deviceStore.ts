@@ -3,7 +3,7 @@ import type { Device, Services } from '../shared/types/services';
 
 export interface DeviceState extends Pick<
   Device,
-  'appVersion' | 'openSystemSettings' | 'setKeepAwake'
+  'announceText' | 'appVersion' | 'openSystemSettings' | 'setKeepAwake'
 > {
   isForeground: boolean;
   isOnline: boolean;
@@ -18,6 +18,7 @@ export function createDeviceStore({
     appVersion: device.appVersion,
     isForeground: true,
     isOnline: true,
+    announceText: text => device.announceText(text),
     openSystemSettings: page => device.openSystemSettings(page),
     setKeepAwake: isEnabled => device.setKeepAwake(isEnabled),
   }));

@@ -2,7 +2,7 @@ import { timestampSchema } from '@wegbaken/contracts/api';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RecordStorage } from '../shared/services/storage/recordStorage';
-import { displayContentSchema } from '../shared/types/animation';
+import { displayContentSchema, pixelsSchema } from '../shared/types/animation';
 import type { FeedbackStore } from './feedbackStore';
 import { observeStore } from './observeStore';
 import { selectUserId, type SessionStore } from './sessionStore';
@@ -14,7 +14,7 @@ const stampSchema = z.object({
   y: z.int(),
   width: z.int().positive(),
   height: z.int().positive(),
-  pixels: z.string().regex(z.regexes.base64),
+  pixels: pixelsSchema,
 });
 export type Stamp = z.infer<typeof stampSchema>;
 
@@ -62,7 +62,7 @@ export function createDraftStore({
   session,
   feedback,
 }: Dependencies): DraftStore {
-  const { showWriteError } = feedback.getState();
+  const { reportError, showWriteError } = feedback.getState();
 
   function getUserId(): string | null {
     return selectUserId(session.getState());
@@ -131,7 +131,7 @@ export function createDraftStore({
   observeStore(session, selectUserId).subscribe(userId => {
     store.setState({ summaries: [] });
     if (userId !== null) {
-      loadSummaries(userId);
+      loadSummaries(userId).catch(reportError);
     }
   });
   return store;

@@ -12,7 +12,7 @@ export interface Toast {
 }
 
 export interface FeedbackState {
-  /** The most recent toast. */
+  /** The visible toast. */
   toast: Toast | null;
   /** Shows a toast with its haptic, and announces it to screen readers. */
   showToast(tone: Toast['tone'], getText: LocalizedText): void;
@@ -28,6 +28,8 @@ export interface FeedbackState {
   showAlert: Alerts['showAlert'];
   /** Shows a native alert with Cancel, and resolves with whether the user confirmed. */
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
+  /** While a handler is set, each confirmation has a Stop button, because an alert blocks the screen's own. */
+  setStopHandler(handler: (() => void) | null): void;
   reportError(error: unknown): void;
 }
 
@@ -42,6 +44,7 @@ export function createFeedbackStore(
   { t }: I18n,
 ): FeedbackStore {
   let lastWriteErrorAtMs = -Infinity;
+  let stopHandler: (() => void) | null = null;
 
   return createStore<FeedbackState>((set, get) => ({
     toast: null,
@@ -73,7 +76,9 @@ export function createFeedbackStore(
     },
 
     showWriteError(error) {
-      if (Date.now() - lastWriteErrorAtMs >= WRITE_ERROR_INTERVAL_MS) {
+      if (
+        Math.abs(Date.now() - lastWriteErrorAtMs) >= WRITE_ERROR_INTERVAL_MS
+      ) {
         lastWriteErrorAtMs = Date.now();
         errorReporter.reportError(error);
         get().showToast('error', () => t('storage.writeFailed'));
@@ -88,10 +93,14 @@ export function createFeedbackStore(
     showAlert: options => alerts.showAlert(options),
 
     async requestConfirmation({ title, message, confirmLabel, isDestructive }) {
+      const onStop = stopHandler;
       const answer = await alerts.showAlert({
         title,
         message,
         buttons: [
+          ...(onStop
+            ? [{ value: 'stop' as const, label: t('commands.mast.stop') }]
+            : []),
           { value: 'cancel', label: t('common.cancel'), style: 'cancel' },
           {
             value: 'confirm',
@@ -100,7 +109,14 @@ export function createFeedbackStore(
           },
         ],
       });
+      if (answer === 'stop') {
+        onStop?.();
+      }
       return answer === 'confirm';
+    },
+
+    setStopHandler(handler) {
+      stopHandler = handler;
     },
 
     reportError: error => errorReporter.reportError(error),

@@ -18,6 +18,7 @@ export interface IncidentState {
   saveIncidentStatus(
     incidentStatus: IncidentStatus,
     origin?: CommandOrigin,
+    changeId?: string,
   ): Promise<CommandOutcome>;
 }
 
@@ -41,14 +42,13 @@ export function createIncidentStore({
   reportQueue,
 }: Dependencies): IncidentStore {
   return createStore<IncidentState>(() => ({
-    async saveIncidentStatus(incidentStatus, origin) {
+    async saveIncidentStatus(incidentStatus, origin, changeId = createUuid()) {
       const userId = selectUserId(session.getState());
       const controller = selectActiveController(connection.getState());
       if (userId === null || controller === null) {
         return LINK_LOST_OUTCOME;
       }
       const { client } = connection.getState();
-      const changeId = createUuid();
       const incidentCommand: SimpleCommand = {
         type: 'incident',
         payload: { incidentStatus },

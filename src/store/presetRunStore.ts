@@ -14,6 +14,8 @@ import type { ConnectionStore } from './connectionStore';
 import type { DisplayStore } from './displayStore';
 import type { IncidentStore } from './incidentStore';
 import { observeStore } from './observeStore';
+import type { ReportQueueStore } from './reportQueueStore';
+import type { StatusStore } from './statusStore';
 
 /** Longer than the slowest upload. A step exceeds it when the system suspends the app. */
 const MAX_STEP_DURATION_MS = 60_000;
@@ -31,9 +33,11 @@ export type PresetRunStore = StoreApi<PresetRunState>;
 
 interface Dependencies {
   connection: ConnectionStore;
+  status: StatusStore;
   command: CommandStore;
   display: DisplayStore;
   incident: IncidentStore;
+  reportQueue: ReportQueueStore;
 }
 
 function affectsControl(command: Command, control: PresetControl): boolean {
@@ -45,9 +49,11 @@ function affectsControl(command: Command, control: PresetControl): boolean {
 
 export function createPresetRunStore({
   connection,
+  status,
   command,
   display,
   incident,
+  reportQueue,
 }: Dependencies): PresetRunStore {
   const { sendCommand, manualCommand$ } = command.getState();
 
@@ -72,12 +78,23 @@ export function createPresetRunStore({
     }
   }
 
-  async function executeStep(step: PresetStep): Promise<StepOutcome> {
-    const hasDisplayFailed = getSteps().some(
-      ({ control, outcome }) =>
-        control === 'display' && outcome.result !== 'ok',
+  /** A confirmed image can have been replaced by the time of a retry. */
+  function isImageMissing(step: RunStep): boolean {
+    if (step.control !== 'display') {
+      return false;
+    }
+    const expectedHash =
+      typeof step.content === 'string'
+        ? null
+        : display.getState().prepareContent(step.content).contentHash;
+    return (
+      step.outcome.result !== 'ok' ||
+      status.getState().snapshot?.contentHash !== expectedHash
     );
-    if (requiresDisplay(step) && hasDisplayFailed) {
+  }
+
+  async function executeStep(step: PresetStep): Promise<StepOutcome> {
+    if (requiresDisplay(step) && getSteps().some(isImageMissing)) {
       return { result: 'notRun', cause: 'displayFailed' };
     }
     switch (step.control) {
@@ -109,7 +126,7 @@ export function createPresetRunStore({
       case 'incident':
         return incident
           .getState()
-          .saveIncidentStatus(step.incidentStatus, 'preset');
+          .saveIncidentStatus(step.incidentStatus, 'preset', step.changeId);
     }
   }
 
@@ -179,9 +196,22 @@ export function createPresetRunStore({
     });
   });
 
-  observeStore(connection, state => state.deviceId).subscribe(
-    store.getState().dismissRun,
-  );
+  observeStore(
+    connection,
+    state => state.lastUsedController?.serialNumber,
+  ).subscribe(store.getState().dismissRun);
+
+  observeStore(reportQueue, state => state.lastRefusal).subscribe(refusal => {
+    if (refusal !== null) {
+      setOutcome(
+        step =>
+          step.control === 'incident' &&
+          step.changeId === refusal.changeId &&
+          step.outcome.result !== 'overridden',
+        { result: 'refused', reasonCode: refusal.reasonCode },
+      );
+    }
+  });
 
   return store;
 }

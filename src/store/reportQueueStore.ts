@@ -26,6 +26,8 @@ export interface ReportQueueState {
   reports: IncidentReport[];
   /** Consecutive attempts on the oldest report that got no final answer. */
   failedAttemptCount: number;
+  /** The most recent report that the backend refused. */
+  lastRefusal: { changeId: string; reasonCode: string } | null;
   /** Resolves once the report is stored. Delivery continues in the background. */
   enqueueReport(report: Omit<IncidentReport, 'sequenceNumber'>): Promise<void>;
 }
@@ -138,6 +140,12 @@ export function createReportQueueStore(
         handleDelivery(outcome.body);
         return dequeueReport(report);
       case 'refused':
+        store.setState({
+          lastRefusal: {
+            changeId: report.changeId,
+            reasonCode: outcome.reasonCode,
+          },
+        });
         showToast('error', t =>
           t('incident.refused', {
             reason: describeReason(t, outcome.reasonCode),
@@ -177,9 +185,15 @@ export function createReportQueueStore(
   const store = createStore<ReportQueueState>((set, get) => ({
     reports: [],
     failedAttemptCount: 0,
+    lastRefusal: null,
 
     async enqueueReport(newReport) {
       await loadOperation;
+      if (
+        get().reports.some(({ changeId }) => changeId === newReport.changeId)
+      ) {
+        return;
+      }
       const report = {
         ...newReport,
         sequenceNumber: (get().reports.at(-1)?.sequenceNumber ?? 0) + 1,

@@ -82,10 +82,10 @@ function monitorStatus(
       // After the background, a notification can be one that the system held back, so only the
       // answer to a new poll counts.
       const hasCurrentStatus = changeIndex === 0 && isFirstStatusCurrent;
-      const answer$ = hasCurrentStatus
+      const pollResponse$ = hasCurrentStatus
         ? pollStatus(client, POLL_INTERVAL_MS).pipe(startWith(null))
         : pollStatus(client, 0);
-      return answer$.pipe(switchMap(() => observeFreshness(client)));
+      return pollResponse$.pipe(switchMap(() => observeFreshness(client)));
     }),
   );
 }

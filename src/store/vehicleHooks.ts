@@ -2,10 +2,6 @@ import type { ControllerRecord } from '@wegbaken/contracts/api';
 import { useShallow } from 'zustand/react/shallow';
 import type { Frame } from '../shared/types/animation';
 import type { StatusSnapshot } from '../shared/types/status';
-import {
-  type Direction,
-  findContentDirection,
-} from '../shared/utils/direction';
 import { useAppStore } from './useAppStore';
 
 export interface DisplayedContent {
@@ -71,9 +67,4 @@ export function useControllerRecord(): ControllerRecord | undefined {
     'controllerRecord',
     useShallow(state => state.recordsByControllerId.get(controllerId)),
   );
-}
-
-export function useDisplayedDirection(): Direction {
-  const catalogue = useAppStore('catalogue', state => state.catalogue);
-  return findContentDirection(catalogue, useDisplayedContent());
 }

@@ -103,3 +103,9 @@ describe('an image and an arrow that point opposite ways', () => {
     expect(screen.getByText(CONFLICT_TEXT)).toBeOnTheScreen();
   });
 });
+
+it('announces a new warning to screen readers', async () => {
+  const { device } = await renderVehicleInState({ isBatteryLow: true });
+
+  expect(device.announcements).toEqual(['Battery low. Run the engine.']);
+});

@@ -3,6 +3,7 @@ import { renderConnectedApp } from '../../support/renderApp';
 import {
   advanceTimeAndRender,
   pressButton,
+  runPreset,
   selectOption,
 } from '../../support/screenActions';
 
@@ -80,4 +81,13 @@ it('returns the selector to the confirmed status after a refusal by the controll
   expect(
     screen.getByText('Not reported', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+it('drops an unsaved selection when a preset reports a status', async () => {
+  await renderConnectedApp();
+  await selectOption('Incident status', 'Cleared');
+
+  await runPreset('Accident');
+
+  expect(screen.queryByText('Not saved yet')).not.toBeOnTheScreen();
 });

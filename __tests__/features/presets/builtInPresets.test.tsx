@@ -7,13 +7,9 @@ import {
   answerAlert,
   applyChange,
   pressButton,
+  runPreset,
 } from '../../support/screenActions';
 import { getSystemImage } from '../../support/systemImages';
-
-async function runPreset(name) {
-  await pressButton(name);
-  await pressButton('Start');
-}
 
 describe('a scene preset', () => {
   it.each([
@@ -79,6 +75,18 @@ describe('a scene preset', () => {
       { incidentStatus: 'working', gpsPosition },
     ]);
   });
+});
+
+it('reports working again when only the incident system has that status', async () => {
+  const app = await renderConnectedApp();
+  app.controller.setMode('refuse');
+  await applyChange(() =>
+    app.stores.incident.getState().saveIncidentStatus('working'),
+  );
+
+  await runPreset('Queue');
+
+  expect(app.backend.getChanges().at(-1).incidentStatus).toBe('working');
 });
 
 describe('the sheet', () => {

@@ -30,6 +30,17 @@ function addPreset(app, settings) {
   );
 }
 
+function failPresetWrites(storage) {
+  const { setItem } = storage;
+  jest
+    .spyOn(storage, 'setItem')
+    .mockImplementation((key, value) =>
+      key.startsWith('presets/')
+        ? Promise.reject(new Error('Disk full'))
+        : setItem(key, value),
+    );
+}
+
 async function openPresets() {
   await openTab('Settings');
   await pressButton('Presets');
@@ -167,6 +178,21 @@ describe("saving the vehicle's current state", () => {
 
     expect(animation.frames).toEqual(getSystemImage('queue').frames);
   });
+});
+
+it("copies the display's content once when saving its preset takes two attempts", async () => {
+  const { controller, storage, stores } = await renderConnectedApp();
+  await applyChange(() =>
+    controller.showContent({ ...getSystemImage('queue'), id: 'other-phone' }),
+  );
+  await openPresets();
+  await pressButton('Save the vehicle’s current state');
+  failPresetWrites(storage);
+
+  await saveWithName('Tunnel');
+  await pressButton('Save');
+
+  expect(stores.library.getState().summaries).toHaveLength(1);
 });
 
 describe('on Control', () => {

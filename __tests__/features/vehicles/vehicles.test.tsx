@@ -167,3 +167,23 @@ describe('Bluetooth availability', () => {
     expect(getRowLabels()).toHaveLength(3);
   });
 });
+
+it('requests Bluetooth permission again on "Try again"', async () => {
+  const { bleTransport } = await renderWithoutBluetooth('permissionDenied');
+  const requestPermission = jest.spyOn(bleTransport, 'requestPermission');
+
+  await pressButton('Try again');
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it('scans although the permission request failed', async () => {
+  const app = await createSignedInApp();
+  jest
+    .spyOn(app.bleTransport, 'requestPermission')
+    .mockRejectedValue(new Error('No activity'));
+
+  await renderApp(app);
+
+  expect(getRowLabels()).toHaveLength(3);
+});

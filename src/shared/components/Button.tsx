@@ -52,6 +52,7 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isPending?: boolean;
+  isPressableWhilePending?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -62,6 +63,7 @@ export function Button({
   variant = 'secondary',
   isDisabled = false,
   isPending = false,
+  isPressableWhilePending = false,
   style,
 }: ButtonProps): ReactElement {
   const palette = isDisabled ? DISABLED_PALETTE : PALETTES[variant];
@@ -69,7 +71,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isPending}
-      disabled={isDisabled || isPending}
+      disabled={isDisabled || (isPending && !isPressableWhilePending)}
       onPress={() => onPress()}
       style={[
         styles.button,

@@ -30,7 +30,7 @@ export function SegmentedControl<Value extends string>({
             option.value === value && styles.selectedSegment,
           ]}
         >
-          {option.value === value && <Icon name="check" size={18} />}
+          {option.value === value && <Icon name="check" size={16} />}
           <AppText
             variant="smallStrong"
             numberOfLines={1}
@@ -53,8 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    gap: 2,
     backgroundColor: colors.raised,
     borderColor: colors.outline,
     borderRadius: radii.card,

@@ -12,7 +12,7 @@ import {
 import { colors, radii, spacing, touchTargets } from '../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
@@ -22,7 +22,6 @@ interface SelectFieldProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  icon?: IconName;
   /** `field` belongs in a form, `button` in a header or toolbar. */
   variant?: 'field' | 'button';
   isDisabled?: boolean;
@@ -35,7 +34,6 @@ export function SelectField<Value extends string>({
   options,
   value,
   onChange,
-  icon,
   variant = 'field',
   isDisabled = false,
   style,
@@ -48,7 +46,6 @@ export function SelectField<Value extends string>({
 
   const content = (
     <>
-      {icon && <Icon name={icon} size={20} color={colors.accentText} />}
       <AppText
         aria-hidden
         variant={variant === 'field' ? 'body' : 'smallStrong'}
@@ -121,15 +118,17 @@ export function SelectField<Value extends string>({
     <View style={containerStyle}>
       {content}
       {/* The closed spinner cannot be styled, so it lies transparent over `content`. */}
-      <Picker
-        {...pickerProps}
-        selectedValue={value}
-        onValueChange={applyValue}
-        prompt={label}
-        enabled={!isDisabled}
-        dropdownIconColor={colors.transparent}
-        style={styles.spinner}
-      />
+      <View style={StyleSheet.absoluteFill}>
+        <Picker
+          {...pickerProps}
+          selectedValue={value}
+          onValueChange={applyValue}
+          prompt={label}
+          enabled={!isDisabled}
+          dropdownIconColor={colors.transparent}
+          style={styles.spinner}
+        />
+      </View>
     </View>
   );
 }
@@ -157,11 +156,7 @@ const styles = StyleSheet.create({
   },
   valueLabel: { flexGrow: 1, flexShrink: 1 },
   spinner: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    width: '100%',
-    height: '100%',
+    flex: 1,
     color: colors.transparent,
     backgroundColor: colors.transparent,
     borderWidth: 0,

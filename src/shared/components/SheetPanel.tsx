@@ -7,7 +7,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
-  KeyboardAvoidingView,
   Platform,
   Pressable,
   ScrollView,
@@ -60,7 +59,7 @@ export function SheetPanel({
   }, []);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <View style={styles.container}>
       {/* The minimum height leaves room for the Stop banner. */}
       <Pressable
         aria-hidden
@@ -105,7 +104,7 @@ export function SheetPanel({
         )}
         {footer !== undefined && <View style={styles.content}>{footer}</View>}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -6,7 +6,7 @@ import {
   useCallback,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 /** Shows `element` as the sheet with this id, or removes that sheet when `element` is null. */
 type SetSheet = (sheetId: string, element: ReactNode) => void;
@@ -18,7 +18,7 @@ export const SetSheetContext = createContext<SetSheet>(() => {
 export const HasOpenSheetContext = createContext(false);
 
 interface SheetProviderProps extends PropsWithChildren {
-  /** Drawn above every sheet. */
+  /** Drawn above every sheet, and clear of the keyboard. */
   overlay?: ReactNode;
 }
 
@@ -56,17 +56,25 @@ export function SheetProvider({
         >
           {children}
         </View>
-        {[...sheets].map(([sheetId, element], index) => (
-          <View
-            key={sheetId}
-            aria-hidden={index < sheets.size - 1}
-            collapsable={false}
-            style={StyleSheet.absoluteFill}
-          >
-            {element}
+        {/* Always mounted: it would miss a keyboard that opened before it did. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[StyleSheet.absoluteFill, styles.layer]}
+        >
+          <View style={styles.layer}>
+            {[...sheets].map(([sheetId, element], index) => (
+              <View
+                key={sheetId}
+                aria-hidden={index < sheets.size - 1}
+                collapsable={false}
+                style={StyleSheet.absoluteFill}
+              >
+                {element}
+              </View>
+            ))}
+            {overlay}
           </View>
-        ))}
-        {overlay}
+        </KeyboardAvoidingView>
       </HasOpenSheetContext>
     </SetSheetContext>
   );
@@ -74,4 +82,5 @@ export function SheetProvider({
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  layer: { flex: 1, pointerEvents: 'box-none' },
 });

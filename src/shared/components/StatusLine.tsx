@@ -19,12 +19,11 @@ export function StatusLine({
 }: StatusLineProps): ReactElement {
   const isProblem = tone === 'warning' || tone === 'error';
   return (
-    <View style={styles.line}>
+    <View aria-live="polite" style={styles.line}>
       <Icon name={icon} size={16} color={toneColors[tone]} />
       <AppText
         variant="small"
         color={isProblem ? toneColors[tone] : undefined}
-        aria-live="polite"
         style={styles.text}
       >
         {text}

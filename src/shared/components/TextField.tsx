@@ -52,14 +52,11 @@ export function TextField({
         {accessory}
       </View>
       {errorMessage !== undefined && (
-        <AppText
-          variant="small"
-          role="alert"
-          aria-live="polite"
-          color={colors.errorText}
-        >
-          {errorMessage}
-        </AppText>
+        <View accessible role="alert" aria-live="polite">
+          <AppText variant="small" color={colors.errorText}>
+            {errorMessage}
+          </AppText>
+        </View>
       )}
     </View>
   );

@@ -1,5 +1,4 @@
 import type { TextStyle } from 'react-native';
-import type { MastState } from '../types/status';
 
 export const colors = {
   screen: '#1a1a2e',
@@ -79,11 +78,3 @@ export const textStyles = {
     color: colors.secondaryText,
   },
 } as const satisfies Record<string, TextStyle>;
-
-export const mastColors: Record<MastState, string> = {
-  down: colors.text,
-  rising: colors.warning,
-  up: colors.success,
-  lowering: colors.warning,
-  fault: colors.errorText,
-};

@@ -4,7 +4,7 @@ import { parseAdvertisement } from './controller/advertisement';
 
 const FIRST_RESULT_DELAY_MS = 250;
 const RESULT_INTERVAL_MS = 500;
-const SETTLE_DURATION_MS = 3000;
+const MIN_SCAN_DURATION_MS = 3000;
 const EXPIRY_MS = 10_000;
 
 export interface NearbyController {
@@ -19,7 +19,7 @@ export interface ScanResult {
   /** In order of discovery, so that a row does not move under a finger. */
   controllers: NearbyController[];
   /** True once the scan has run long enough for an empty list to mean that none is in range. */
-  isSettled: boolean;
+  hasMinDurationElapsed: boolean;
 }
 
 function mergeAdvertisement(
@@ -55,7 +55,8 @@ export function collectScanResults(
       controllers: [...controllersById.values()].filter(
         ({ lastSeenAtMs }) => Date.now() - lastSeenAtMs < EXPIRY_MS,
       ),
-      isSettled: resultIndex * RESULT_INTERVAL_MS >= SETTLE_DURATION_MS,
+      hasMinDurationElapsed:
+        resultIndex * RESULT_INTERVAL_MS >= MIN_SCAN_DURATION_MS,
     };
   }
 

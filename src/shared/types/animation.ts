@@ -11,18 +11,23 @@ export const FRAME_DURATIONS_MS = [
 export const frameDurationSchema = z.literal(FRAME_DURATIONS_MS);
 export type FrameDurationMs = z.infer<typeof frameDurationSchema>;
 
+/** Base64 bitmap: 1 bit per pixel, row-major. */
+export const pixelsSchema = z.string().regex(/^[A-Za-z0-9+/]*={0,2}$/);
+
 const frameSchema = z.object({
   index: z.int(),
   durationMs: frameDurationSchema,
-  /** Base64 bitmap: 1 bit per pixel, row-major. */
-  pixels: z.string().regex(/^[A-Za-z0-9+/]*={0,2}$/),
+  pixels: pixelsSchema,
 });
 export type Frame = z.infer<typeof frameSchema>;
 
-function getBase64BitCount(text: string): number {
+export function isBitmapOfSize(
+  pixels: string,
+  { width, height }: DisplaySize,
+): boolean {
   const paddingLength =
-    Number(text.endsWith('=')) + Number(text.endsWith('=='));
-  return text.length * 6 - paddingLength * 8;
+    Number(pixels.endsWith('=')) + Number(pixels.endsWith('=='));
+  return pixels.length * 6 - paddingLength * 8 === width * height;
 }
 
 /** The frames for one display size. */
@@ -39,9 +44,7 @@ export const frameSequenceSchema = z
   )
   .refine(
     ({ width, height, frames }) =>
-      frames.every(
-        ({ pixels }) => getBase64BitCount(pixels) === width * height,
-      ),
+      frames.every(({ pixels }) => isBitmapOfSize(pixels, { width, height })),
     'frame.pixels does not hold width × height bits',
   );
 export type FrameSequence = z.infer<typeof frameSequenceSchema>;

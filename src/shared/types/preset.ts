@@ -5,7 +5,7 @@ import {
 import { z } from 'zod';
 import type { DisplayContent } from './animation';
 import type { CommandOutcome } from './command';
-import { type Arrow, arrowSchema } from './status';
+import { type Arrow, arrowSchema, type MastMove } from './status';
 
 const presetContentSchema = z.object({
   id: z.string(),
@@ -33,8 +33,9 @@ export type PresetStep =
   | { control: 'amber'; amber: 'on' | 'off' }
   | { control: 'display'; content: StepContent }
   | { control: 'arrow'; arrow: Arrow }
-  | { control: 'mast'; action: 'raise' | 'lower' }
-  | { control: 'incident'; incidentStatus: IncidentStatus };
+  | { control: 'mast'; action: MastMove }
+  /** A retry reuses `changeId`, so that the backend records the report once. */
+  | { control: 'incident'; incidentStatus: IncidentStatus; changeId: string };
 
 export type PresetControl = PresetStep['control'];
 

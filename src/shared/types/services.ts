@@ -56,7 +56,7 @@ export interface Device {
   preferredLanguage: Language;
   /** Emits the current value on subscription, then each change. An open alert counts as foreground. */
   isForeground$: Observable<boolean>;
-  /** Emits the current value soon after subscription, then each change. It is a hint, never a gate. */
+  /** Emits the current value soon after subscription, then each change. No request depends on it. */
   isOnline$: Observable<boolean>;
   triggerHaptic(kind: HapticKind): void;
   /** Speaks `text` when a screen reader is on. */

@@ -6,14 +6,10 @@ import {
 } from '@wegbaken/contracts/api';
 import { z } from 'zod';
 
-export const mastStateSchema = z.enum([
-  'down',
-  'rising',
-  'up',
-  'lowering',
-  'fault',
-]);
+const mastStateSchema = z.enum(['down', 'rising', 'up', 'lowering', 'fault']);
 export type MastState = z.infer<typeof mastStateSchema>;
+
+export type MastMove = 'raise' | 'lower';
 
 export const arrowSchema = z.enum(['none', 'left', 'right']);
 export type Arrow = z.infer<typeof arrowSchema>;

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { REASON_CODES } from '../services/controller/reasonCodes';
 import type { Command, CommandOutcome } from '../types/command';
 import type { Confirmation } from '../types/services';
-import type { Signals } from '../types/status';
+import type { MastMove, Signals } from '../types/status';
 
 const KNOWN_REASON_CODES = [...REASON_CODES, ...API_REASON_CODES];
 
@@ -61,7 +61,7 @@ export function describeCommand(
 
 export function createMastConfirmation(
   t: TFunction,
-  action: 'raise' | 'lower',
+  action: MastMove,
 ): Confirmation {
   return {
     title: t(`mast.${action}.question`),

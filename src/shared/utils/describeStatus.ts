@@ -1,23 +1,39 @@
 import type { TFunction } from 'i18next';
+import { colors } from '../constants/theme';
 import {
   isMastMoving,
+  type MastState,
   type Signals,
   type StatusSnapshot,
 } from '../types/status';
 
-export function describeMast(
-  t: TFunction,
-  {
-    mastState,
-    mastPositionPercent,
-  }: Pick<StatusSnapshot, 'mastState' | 'mastPositionPercent'>,
-): string {
-  if (mastState === 'up' && mastPositionPercent < 100) {
-    return t('mast.states.partlyRaised');
-  }
-  const stateText = t(`mast.states.${mastState}`);
-  return isMastMoving(mastState)
-    ? `${stateText} ${mastPositionPercent}%`
+const MAST_COLORS: Record<MastState, string> = {
+  down: colors.text,
+  rising: colors.warning,
+  up: colors.success,
+  lowering: colors.warning,
+  fault: colors.errorText,
+};
+
+type MastStatus = Pick<StatusSnapshot, 'mastState' | 'mastPositionPercent'>;
+
+function isPartlyRaised({
+  mastState,
+  mastPositionPercent,
+}: MastStatus): boolean {
+  return mastState === 'up' && mastPositionPercent < 100;
+}
+
+export function getMastColor(mast: MastStatus): string {
+  return isPartlyRaised(mast) ? colors.warning : MAST_COLORS[mast.mastState];
+}
+
+export function describeMast(t: TFunction, mast: MastStatus): string {
+  const stateText = t(
+    `mast.states.${isPartlyRaised(mast) ? 'partlyRaised' : mast.mastState}`,
+  );
+  return isMastMoving(mast.mastState)
+    ? `${stateText} ${mast.mastPositionPercent}%`
     : stateText;
 }
 

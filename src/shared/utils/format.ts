@@ -16,7 +16,7 @@ function createFormatters(locale: string): Formatters {
     date: new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' }),
     decimal: new Intl.NumberFormat(locale, {
       minimumFractionDigits: 1,
-      maximumFractionDigits: 1,
+      maximumFractionDigits: 2,
     }),
   };
 }
@@ -35,7 +35,7 @@ export function formatDateTime(timestamp: string, language: Language): string {
   return `${FORMATTERS[language].date.format(new Date(timestamp))} ${formatTime(timestamp, language)}`;
 }
 
-/** Formats `value` with one decimal. */
+/** Formats `value` with one or two decimals. */
 export function formatDecimal(value: number, language: Language): string {
   return FORMATTERS[language].decimal.format(value);
 }

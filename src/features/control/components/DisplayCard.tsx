@@ -5,10 +5,8 @@ import { Card } from '../../../shared/components/Card';
 import { EqualColumns } from '../../../shared/components/EqualColumns';
 import type { DisplayContent } from '../../../shared/types/animation';
 import type { DisplaySize } from '../../../shared/types/displaySize';
-import { findContentDirection } from '../../../shared/utils/direction';
+import { confirmDirections } from '../../../store/confirmDirections';
 import { useAppStore, useStores } from '../../../store/useAppStore';
-import { useSnapshot } from '../../../store/vehicleHooks';
-import { useDirectionCheck } from '../hooks/useDirectionCheck';
 import { ChosenContentRow } from './ChosenContentRow';
 import { CurrentContent } from './CurrentContent';
 import { ContentPickerSheet } from './picker/ContentPickerSheet';
@@ -23,10 +21,9 @@ export function DisplayCard({
   isDisabled,
 }: DisplayCardProps): ReactElement {
   const { t } = useTranslation();
-  const { catalogue, command, display } = useStores();
+  const stores = useStores();
+  const { command, display } = stores;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const confirmDirections = useDirectionCheck();
-  const arrow = useSnapshot(snapshot => snapshot.signals.arrow);
   const unsentContent = useAppStore('display', state =>
     state.chosenContent === state.uploadingContent ? null : state.chosenContent,
   );
@@ -42,17 +39,12 @@ export function DisplayCard({
   }
 
   async function sendContent(content: DisplayContent): Promise<void> {
-    if (
-      await confirmDirections(
-        findContentDirection(catalogue.getState().catalogue, content),
-        arrow,
-      )
-    ) {
+    if (await confirmDirections(stores, { content })) {
       await display.getState().sendContent(content);
     }
   }
 
-  /** Choosing it first keeps the content at hand if sending fails. */
+  /** Choosing it first keeps the content selected if sending fails. */
   function chooseAndSendContent(content: DisplayContent): void {
     chooseContent(content);
     sendContent(content);

@@ -2,7 +2,7 @@ import {
   type IncidentStatus,
   incidentStatusSchema,
 } from '@wegbaken/contracts/api';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
@@ -30,6 +30,9 @@ export function IncidentCard({ isDisabled }: IncidentCardProps): ReactElement {
   );
   const [isSaving, setIsSaving] = useState(false);
   const selectedStatus = unsavedStatus ?? confirmedStatus;
+
+  // A preset or a colleague has reported since the selection was made.
+  useEffect(() => setUnsavedStatus(null), [confirmedStatus]);
 
   async function saveSelection(): Promise<void> {
     setIsSaving(true);

@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import { colors, mastColors, spacing } from '../../../shared/constants/theme';
-import { getRaiseRefusalCode } from '../../../shared/types/status';
+import { colors, spacing } from '../../../shared/constants/theme';
+import {
+  getRaiseRefusalCode,
+  type MastMove,
+} from '../../../shared/types/status';
 import { createMastConfirmation } from '../../../shared/utils/describeCommand';
-import { describeMast } from '../../../shared/utils/describeStatus';
+import {
+  describeMast,
+  getMastColor,
+} from '../../../shared/utils/describeStatus';
 import { useAppStore } from '../../../store/useAppStore';
 import { useSnapshot } from '../../../store/vehicleHooks';
-import { usePendingMastAction } from '../hooks/usePendingMastAction';
 import { StopButton } from './StopButton';
 
 interface MastCardProps {
@@ -26,7 +31,10 @@ export function MastCard({ isDisabled }: MastCardProps): ReactElement {
       parkingBrake,
     }),
   );
-  const pendingAction = usePendingMastAction();
+  const pendingMove = useAppStore('mast', state => state.pendingMove);
+  const unconfirmedMove = useAppStore('mast', state => state.unconfirmedMove);
+  // With enlarged text, the icons would leave no room for the state.
+  const hasIcons = useWindowDimensions().fontScale <= 1;
   const sendCommand = useAppStore('command', state => state.sendCommand);
   const requestConfirmation = useAppStore(
     'feedback',
@@ -40,12 +48,12 @@ export function MastCard({ isDisabled }: MastCardProps): ReactElement {
     mast.mastState !== 'rising' &&
     getRaiseRefusalCode(mast) === null;
   const canLower = mast.mastState !== 'down' && mast.mastState !== 'lowering';
-  // A move whose acknowledgement is still on its way can already have started.
-  const mayBeRising = mast.mastState === 'rising' || pendingAction === 'raise';
+  const mayBeRising =
+    mast.mastState === 'rising' || unconfirmedMove === 'raise';
   const mayBeLowering =
-    mast.mastState === 'lowering' || pendingAction === 'lower';
+    mast.mastState === 'lowering' || unconfirmedMove === 'lower';
 
-  async function moveMast(action: 'raise' | 'lower'): Promise<void> {
+  async function moveMast(action: MastMove): Promise<void> {
     if (await requestConfirmation(createMastConfirmation(t, action))) {
       await sendCommand({ type: 'mast', payload: { action } });
     }
@@ -55,7 +63,7 @@ export function MastCard({ isDisabled }: MastCardProps): ReactElement {
     <Card style={styles.card}>
       <View accessible style={styles.state}>
         <AppText variant="label">{t('mast.title')}</AppText>
-        <AppText variant="bodyStrong" color={mastColors[mast.mastState]}>
+        <AppText variant="bodyStrong" color={getMastColor(mast)}>
           {describeMast(t, mast)}
         </AppText>
         {mast.parkingBrake === false && (
@@ -69,9 +77,9 @@ export function MastCard({ isDisabled }: MastCardProps): ReactElement {
       ) : (
         <Button
           label={t('mast.raise.label')}
-          icon="arrow-up-bold"
+          icon={hasIcons ? 'arrow-up-bold' : undefined}
           isDisabled={isDisabled || !canRaise}
-          isPending={pendingAction === 'raise'}
+          isPending={pendingMove === 'raise'}
           onPress={() => moveMast('raise')}
           style={styles.button}
         />
@@ -81,9 +89,9 @@ export function MastCard({ isDisabled }: MastCardProps): ReactElement {
       ) : (
         <Button
           label={t('mast.lower.label')}
-          icon="arrow-down-bold"
+          icon={hasIcons ? 'arrow-down-bold' : undefined}
           isDisabled={isDisabled || !canLower}
-          isPending={pendingAction === 'lower'}
+          isPending={pendingMove === 'lower'}
           onPress={() => moveMast('lower')}
           style={styles.button}
         />

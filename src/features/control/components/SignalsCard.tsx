@@ -5,12 +5,9 @@ import { Card } from '../../../shared/components/Card';
 import { EqualColumns } from '../../../shared/components/EqualColumns';
 import { PART_ICONS } from '../../../shared/constants/icons';
 import type { Arrow, Signals } from '../../../shared/types/status';
-import { useAppStore } from '../../../store/useAppStore';
-import {
-  useDisplayedDirection,
-  useSnapshot,
-} from '../../../store/vehicleHooks';
-import { useDirectionCheck } from '../hooks/useDirectionCheck';
+import { confirmDirections } from '../../../store/confirmDirections';
+import { useAppStore, useStores } from '../../../store/useAppStore';
+import { useSnapshot } from '../../../store/vehicleHooks';
 import { SignalButton } from './SignalButton';
 
 const ARROW_SIDES = ['left', 'right'] as const;
@@ -22,8 +19,7 @@ interface SignalsCardProps {
 export function SignalsCard({ isDisabled }: SignalsCardProps): ReactElement {
   const { t } = useTranslation();
   const signals = useSnapshot(snapshot => snapshot.signals);
-  const contentDirection = useDisplayedDirection();
-  const confirmDirections = useDirectionCheck();
+  const stores = useStores();
   const sendCommand = useAppStore('command', state => state.sendCommand);
   const pendingChanges = useAppStore(
     'command',
@@ -50,7 +46,7 @@ export function SignalsCard({ isDisabled }: SignalsCardProps): ReactElement {
 
   async function toggleArrow(side: Arrow): Promise<void> {
     const arrow = getToggledArrow(side);
-    if (await confirmDirections(contentDirection, arrow)) {
+    if (await confirmDirections(stores, { arrow })) {
       changeSignals({ arrow });
     }
   }

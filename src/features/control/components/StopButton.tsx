@@ -3,23 +3,29 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { useAppStore } from '../../../store/useAppStore';
-import { usePendingMastAction } from '../hooks/usePendingMastAction';
 
 interface StopButtonProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** Stop never asks for confirmation. While it is pending, the client repeats it. */
+/** Stop never asks for confirmation, and is never disabled. */
 export function StopButton({ style }: StopButtonProps): ReactElement {
   const { t } = useTranslation();
-  const sendCommand = useAppStore('command', state => state.sendCommand);
+  const stopMast = useAppStore('mast', state => state.stopMast);
+  const isPending = useAppStore(
+    'command',
+    state =>
+      state.pendingCommands.filter(command => command.type === 'mast').at(-1)
+        ?.payload.action === 'stop',
+  );
   return (
     <Button
       label={t('mast.stop')}
       icon="stop"
       variant="danger"
-      isPending={usePendingMastAction() === 'stop'}
-      onPress={() => sendCommand({ type: 'mast', payload: { action: 'stop' } })}
+      isPending={isPending}
+      isPressableWhilePending
+      onPress={stopMast}
       style={style}
     />
   );

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ScreenContent } from '../../../shared/components/Screen';
 import { spacing } from '../../../shared/constants/theme';
 import {
@@ -55,14 +55,17 @@ export function VehicleControls({
           <IncidentCard isDisabled={isLost} />
         </ScreenContent>
       </View>
-      <PresetRunPanel isDisabled={isLost} />
-      <WarningList />
+      <ScrollView alwaysBounceVertical={false} style={styles.notices}>
+        <WarningList />
+        <PresetRunPanel isDisabled={isLost} />
+      </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { flex: 1 },
+  notices: { flexGrow: 0, maxHeight: '25%' },
   disabledControls: { opacity: 0.5 },
   cards: { gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.sm },
 });

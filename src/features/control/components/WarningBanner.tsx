@@ -18,7 +18,6 @@ export function WarningBanner({
     <View
       accessible
       role="alert"
-      aria-live="polite"
       style={[styles.banner, isCritical && styles.criticalBanner]}
     >
       <Icon

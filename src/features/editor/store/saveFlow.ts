@@ -62,7 +62,7 @@ async function resolveRapidFlashing(
   return answer === 'slowDown' || answer === 'keep';
 }
 
-/** Writes to the library without a question, and shows the outcome. Resolves with whether it saved. */
+/** Writes to the library without a confirmation, and shows the outcome. Resolves with whether it saved. */
 export async function writeEditorContent(
   editor: EditorStore,
   { draft, feedback, library, session }: Dependencies,
@@ -88,7 +88,7 @@ export async function writeEditorContent(
   return outcome === 'saved';
 }
 
-/** Asks the author any open question, then writes. Resolves with whether it saved. */
+/** Requests the confirmations that apply, then writes. Resolves with whether it saved. */
 export async function saveEditorContent(
   editor: EditorStore,
   stores: Dependencies,

@@ -63,12 +63,17 @@ export function PresetFormSheet({
       return values;
     }
     const animation = await saveCopy(unsavedContent);
-    return (
-      animation && {
-        ...values,
-        display: { id: animation.id, name: animation.name, isSystem: false },
-      }
-    );
+    if (animation === null) {
+      return null;
+    }
+    const savedContent = {
+      id: animation.id,
+      name: animation.name,
+      isSystem: false,
+    };
+    // A second attempt to save the preset must not copy the content again.
+    display.onChange(savedContent);
+    return { ...values, display: savedContent };
   }
 
   const submitForm = handleSubmit(async values => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components/Notice';
 import type { Preset } from '../../../shared/types/preset';
-import { getRaiseRefusalCode } from '../../../shared/types/status';
+import { describeReason } from '../../../shared/utils/describeCommand';
 import { describeDirectionConflict } from '../../../shared/utils/describeStatus';
 import {
   findContentDirection,
@@ -15,13 +15,18 @@ import { describeDisplaySetting } from '../utils/describePreset';
 
 interface PresetNoticesProps extends PresetContentState {
   preset: Preset;
+  /** Null when the preset has no mast step, or that step will not run. */
+  mastMove: Preset['mast'];
+  mastRefusalCode: string | null;
 }
 
-/** The questions that the manual controls would ask, and the steps that will not run. */
+/** The confirmations that the manual controls would request, and the steps that will not run. */
 export function PresetNotices({
   preset,
   content,
-  problem,
+  unavailableReason,
+  mastMove,
+  mastRefusalCode,
 }: PresetNoticesProps): ReactElement {
   const { t } = useTranslation();
   const catalogue = useAppStore('catalogue', state => state.catalogue);
@@ -29,22 +34,18 @@ export function PresetNotices({
   const finalArrow = useSnapshot(
     snapshot => preset.arrow ?? snapshot.signals.arrow,
   );
-  const mastRefusalCode = useSnapshot(snapshot =>
-    preset.mast === 'raise' ? getRaiseRefusalCode(snapshot) : null,
-  );
 
   const finalContent =
     typeof content === 'string' ? null : (content ?? displayedContent);
-  const isContentMissing = problem === 'deleted' || problem === 'otherSize';
-  const isRaiseBlocked =
-    preset.mast === 'raise' && (isContentMissing || mastRefusalCode !== null);
+  const isContentMissing =
+    unavailableReason === 'deleted' || unavailableReason === 'otherSize';
 
   return (
     <>
       {isContentMissing && (
         <Notice
           tone="error"
-          title={t(`presets.contentProblems.${problem}`, {
+          title={t(`presets.contentProblems.${unavailableReason}`, {
             name: describeDisplaySetting(t, preset.display),
           })}
           message={t('presets.contentProblems.consequence')}
@@ -64,14 +65,14 @@ export function PresetNotices({
         <Notice
           tone="warning"
           title={t('presets.mastBlocked')}
-          message={t(`reasons.${mastRefusalCode}`)}
+          message={describeReason(t, mastRefusalCode)}
         />
       )}
-      {preset.mast !== null && !isRaiseBlocked && (
+      {mastMove !== null && (
         <Notice
           tone="warning"
-          title={t(`mast.${preset.mast}.question`)}
-          message={t(`mast.${preset.mast}.caution`)}
+          title={t(`mast.${mastMove}.question`)}
+          message={t(`mast.${mastMove}.caution`)}
         />
       )}
     </>

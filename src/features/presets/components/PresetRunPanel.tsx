@@ -5,8 +5,8 @@ import { AppText } from '../../../shared/components/AppText';
 import { IconButton } from '../../../shared/components/IconButton';
 import { colors, spacing, touchTargets } from '../../../shared/constants/theme';
 import { isStepActive, isStepFailed } from '../../../shared/types/preset';
-import { createMastConfirmation } from '../../../shared/utils/describeCommand';
-import { useAppStore } from '../../../store/useAppStore';
+import { useAppStore, useStores } from '../../../store/useAppStore';
+import { confirmAndRetry } from '../utils/confirmAndRetry';
 import { describeRunSteps } from '../utils/describePreset';
 import { StepBadge } from './StepBadge';
 
@@ -21,14 +21,8 @@ export function PresetRunPanel({
   isDisabled,
 }: PresetRunPanelProps): ReactElement | null {
   const { t } = useTranslation();
-  const { run, retryFailedSteps, dismissRun } = useAppStore(
-    'presetRun',
-    state => state,
-  );
-  const requestConfirmation = useAppStore(
-    'feedback',
-    state => state.requestConfirmation,
-  );
+  const { run, dismissRun } = useAppStore('presetRun', state => state);
+  const stores = useStores();
   const steps = run?.steps ?? [];
   const failedSteps = steps.filter(isStepFailed);
   const isRunning = steps.some(isStepActive);
@@ -40,17 +34,6 @@ export function PresetRunPanel({
       return () => clearTimeout(timer);
     }
   }, [dismissRun, isComplete]);
-
-  /** The vehicle can have moved since Start, so a mast step asks again. */
-  async function confirmRetry(): Promise<void> {
-    const mastStep = failedSteps.find(step => step.control === 'mast');
-    if (
-      mastStep === undefined ||
-      (await requestConfirmation(createMastConfirmation(t, mastStep.action)))
-    ) {
-      retryFailedSteps();
-    }
-  }
 
   if (run === null) {
     return null;
@@ -74,7 +57,7 @@ export function PresetRunPanel({
             label={t('presets.retry')}
             icon="refresh"
             isDisabled={isDisabled}
-            onPress={confirmRetry}
+            onPress={() => confirmAndRetry(stores, t, failedSteps)}
             style={styles.retryButton}
           />
         )}

@@ -15,6 +15,7 @@ import {
   formatSize,
 } from '../../../shared/types/displaySize';
 import type { Preset } from '../../../shared/types/preset';
+import { getRaiseRefusalCode } from '../../../shared/types/status';
 import { useAppStore } from '../../../store/useAppStore';
 import { useSnapshot } from '../../../store/vehicleHooks';
 import { usePresetContent } from '../hooks/usePresetContent';
@@ -42,7 +43,14 @@ export function PresetStartSheet({
   const linkedPlate = useSnapshot(snapshot => snapshot.linkedPlate);
   const prepareContent = useAppStore('display', state => state.prepareContent);
   const startRun = useAppStore('presetRun', state => state.startRun);
-  const { content, problem } = usePresetContent(preset.display, size);
+  const { content, unavailableReason } = usePresetContent(preset.display, size);
+  const mastRefusalCode = useSnapshot(snapshot =>
+    preset.mast === 'raise' ? getRaiseRefusalCode(snapshot) : null,
+  );
+  const isRaiseBlocked =
+    preset.mast === 'raise' &&
+    (content === 'unavailable' || mastRefusalCode !== null);
+  const mastMove = isRaiseBlocked ? null : preset.mast;
   const newContent = typeof content === 'string' ? null : content;
 
   useEffect(() => {
@@ -63,7 +71,13 @@ export function PresetStartSheet({
       // The notices do not scroll, so that nobody can press Start without having seen them.
       footer={
         <>
-          <PresetNotices preset={preset} content={content} problem={problem} />
+          <PresetNotices
+            preset={preset}
+            content={content}
+            unavailableReason={unavailableReason}
+            mastMove={mastMove}
+            mastRefusalCode={mastRefusalCode}
+          />
           <EqualColumns>
             <Button label={t('common.cancel')} onPress={onClose} />
             <Button
@@ -71,7 +85,7 @@ export function PresetStartSheet({
               icon="play"
               variant="primary"
               isDisabled={isDisabled}
-              isPending={problem === 'loading'}
+              isPending={unavailableReason === 'loading'}
               onPress={startPreset}
             />
           </EqualColumns>
@@ -104,9 +118,7 @@ export function PresetStartSheet({
           icon={PART_ICONS.mast}
           label={t('mast.title')}
           value={t(
-            preset.mast === null
-              ? 'presets.unchanged'
-              : `mast.${preset.mast}.label`,
+            mastMove === null ? 'presets.unchanged' : `mast.${mastMove}.label`,
           )}
         />
         <ValueRow

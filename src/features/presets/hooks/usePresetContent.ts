@@ -12,7 +12,7 @@ export interface PresetContentState {
   /** Null when the preset leaves the display as it is. */
   content: StepContent | null;
   /** Why `content` is unavailable. */
-  problem?: 'loading' | 'deleted' | 'otherSize';
+  unavailableReason?: 'loading' | 'deleted' | 'otherSize';
 }
 
 /** Undefined while loading, and null for a deleted animation. */
@@ -54,15 +54,15 @@ export function usePresetContent(
   }
   const content = display.isSystem ? systemImage : animation;
   if (content === undefined) {
-    return { content: 'unavailable', problem: 'loading' };
+    return { content: 'unavailable', unavailableReason: 'loading' };
   }
   if (content === null) {
     return {
       content: 'unavailable',
-      problem: display.isSystem ? 'otherSize' : 'deleted',
+      unavailableReason: display.isSystem ? 'otherSize' : 'deleted',
     };
   }
   return isSameSize(content, size)
     ? { content }
-    : { content: 'unavailable', problem: 'otherSize' };
+    : { content: 'unavailable', unavailableReason: 'otherSize' };
 }

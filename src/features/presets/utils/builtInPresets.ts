@@ -54,7 +54,10 @@ export function createBuiltInPresets(
       display: { id: imageId, name, isSystem: true },
       arrow,
       mast: 'raise',
-      incidentStatus: vehicleStatus === 'working' ? 'working' : 'onScene',
+      incidentStatus:
+        vehicleStatus === 'working' || reportedStatus === 'working'
+          ? 'working'
+          : 'onScene',
     };
   });
 

@@ -5,7 +5,7 @@ import { useStores } from '../../../store/useAppStore';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const { feedback, reportQueue, session } = useStores();
+  const { feedback, mast, reportQueue, session } = useStores();
 
   async function confirmSignOut(): Promise<void> {
     const reportCount = reportQueue.getState().reports.length;
@@ -19,7 +19,7 @@ export function SignOutButton(): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      session.getState().signOut();
+      mast.getState().runUnlessMoving(session.getState().signOut);
     }
   }
 

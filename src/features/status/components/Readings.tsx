@@ -4,7 +4,7 @@ import { ValueRow } from '../../../shared/components/ListRow';
 import { PlateBadge } from '../../../shared/components/PlateBadge';
 import { RowListCard } from '../../../shared/components/RowList';
 import { PART_ICONS } from '../../../shared/constants/icons';
-import { colors, mastColors } from '../../../shared/constants/theme';
+import { colors } from '../../../shared/constants/theme';
 import {
   type Controller,
   getDisplaySize,
@@ -12,6 +12,7 @@ import {
 import {
   describeMast,
   describeSignals,
+  getMastColor,
 } from '../../../shared/utils/describeStatus';
 import { formatDecimal } from '../../../shared/utils/format';
 import { useAppStore } from '../../../store/useAppStore';
@@ -36,7 +37,8 @@ export function Readings({ controller }: ReadingsProps): ReactElement {
   const language = useAppStore('settings', state => state.language);
   const signals = useSnapshot(snapshot => snapshot.signals);
   const readings = useSnapshot(snapshot => ({
-    batteryVolts: snapshot.batteryVolts,
+    // In tenths, so that a change of a few millivolts causes no render.
+    batteryVolts: Math.round(snapshot.batteryVolts * 10) / 10,
     isBatteryLow: snapshot.isBatteryLow,
     mastState: snapshot.mastState,
     mastPositionPercent: snapshot.mastPositionPercent,
@@ -63,7 +65,7 @@ export function Readings({ controller }: ReadingsProps): ReactElement {
           icon={PART_ICONS.mast}
           label={t('mast.title')}
           value={describeMast(t, readings)}
-          valueColor={mastColors[readings.mastState]}
+          valueColor={getMastColor(readings)}
         />
         <ValueRow
           icon="car-brake-parking"

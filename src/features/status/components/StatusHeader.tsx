@@ -27,7 +27,7 @@ export function StatusHeader(): ReactElement {
         name={isLive ? 'access-point' : 'clock-alert-outline'}
         color={color}
       />
-      <AppText variant="bodyStrong" color={color} aria-live="polite">
+      <AppText variant="bodyStrong" color={color}>
         {t(isLive ? 'status.live' : 'status.stale')}
       </AppText>
     </ScreenHeader>

@@ -14,7 +14,10 @@ export function ControllerList({
 }: ControllerListProps): ReactElement {
   const { t } = useTranslation();
   const controllers = useAppStore('scan', state => state.controllers);
-  const isSettled = useAppStore('scan', state => state.isSettled);
+  const hasMinDurationElapsed = useAppStore(
+    'scan',
+    state => state.hasMinDurationElapsed,
+  );
   const lastUsed = useAppStore('connection', state => state.lastUsedController);
   const isConnected = useAppStore(
     'connection',
@@ -63,8 +66,10 @@ export function ControllerList({
       {controllers.length === 0 && !isConnected && (
         <EmptyState
           icon="car-search"
-          isLoading={!isSettled}
-          title={t(isSettled ? 'vehicles.empty' : 'vehicles.searching')}
+          isLoading={!hasMinDurationElapsed}
+          title={t(
+            hasMinDurationElapsed ? 'vehicles.empty' : 'vehicles.searching',
+          )}
         />
       )}
     </>

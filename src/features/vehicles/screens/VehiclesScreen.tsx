@@ -16,6 +16,7 @@ export function VehiclesScreen(): ReactElement {
   const navigation = useNavigation();
   const { connection, scan } = useStores();
   const scanErrorCode = useAppStore('scan', state => state.errorCode);
+  const runUnlessMoving = useAppStore('mast', state => state.runUnlessMoving);
   const failure = useAppStore('connection', state => state.failure);
   const linkState = useAppStore('connection', state => state.connectionState);
   const connectionState =
@@ -57,7 +58,7 @@ export function VehiclesScreen(): ReactElement {
     ) {
       openControl();
     } else {
-      connection.getState().connect(deviceId);
+      runUnlessMoving(() => connection.getState().connect(deviceId));
     }
   }
 
@@ -74,7 +75,7 @@ export function VehiclesScreen(): ReactElement {
           <Button
             label={t('vehicles.disconnect')}
             variant="text"
-            onPress={connection.getState().disconnect}
+            onPress={() => runUnlessMoving(connection.getState().disconnect)}
           />
         )}
       </ScreenHeader>

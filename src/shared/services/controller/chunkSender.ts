@@ -120,7 +120,7 @@ export function sendChunks(
     }
 
     function retransmitChunks(): void {
-      // The smallest window that the controller answers keeps chunks from piling up on a silent link.
+      // The smallest window that the controller answers keeps chunks from accumulating on a silent link.
       windowLength = CHUNKS_PER_ACKNOWLEDGEMENT * chunkLength;
       nextOffset = acknowledgedLength;
       fillWindow();

@@ -1,14 +1,14 @@
 import { timestampSchema } from '@wegbaken/contracts/api';
 import { z } from 'zod';
-import { type Animation, animationSchema } from '../../types/animation';
+import {
+  type Animation,
+  animationSchema,
+  isBitmapOfSize,
+  pixelsSchema,
+} from '../../types/animation';
 import { isSupportedSize } from '../../types/displaySize';
-import { getBitmapByteLength } from '../../utils/bitmap';
 import { summarizeContent } from '../../utils/contentSummary';
 import type { RecordStorage } from './recordStorage';
-
-function getBase64Length(byteLength: number): number {
-  return 4 * Math.ceil(byteLength / 3);
-}
 
 const animationSummarySchema = z
   .object({
@@ -17,15 +17,14 @@ const animationSummarySchema = z
     width: z.int(),
     height: z.int(),
     frameCount: z.int(),
-    thumbnailPixels: z.string().regex(/^[A-Za-z0-9+/]*={0,2}$/),
+    thumbnailPixels: pixelsSchema,
     isSystem: z.boolean(),
     updatedAt: timestampSchema,
   })
   .refine(
     summary =>
       isSupportedSize(summary) &&
-      summary.thumbnailPixels.length ===
-        getBase64Length(getBitmapByteLength(summary)),
+      isBitmapOfSize(summary.thumbnailPixels, summary),
     'thumbnailPixels is not a bitmap of a supported width and height',
   );
 export type AnimationSummary = z.infer<typeof animationSummarySchema>;

@@ -71,15 +71,19 @@ function renderTwoPhases(
   const splitIndices = rankSplitIndices(segments);
   const tripleHeightSize = { width: size.width, height: 3 * size.height };
   for (const font of FONTS) {
-    const measured = measureSegments(segments, font);
+    const measuredSegments = measureSegments(segments, font);
     // Trying every split is slow, so skip a font in which the text overflows even three displays.
-    if (!wrapSegments(measured, font, tripleHeightSize)) {
+    if (!wrapSegments(measuredSegments, font, tripleHeightSize)) {
       continue;
     }
     for (const splitIndex of splitIndices) {
-      const first = wrapSegments(measured.slice(0, splitIndex), font, size);
+      const first = wrapSegments(
+        measuredSegments.slice(0, splitIndex),
+        font,
+        size,
+      );
       const second =
-        first && wrapSegments(measured.slice(splitIndex), font, size);
+        first && wrapSegments(measuredSegments.slice(splitIndex), font, size);
       if (first && second) {
         return [first, second].map(lines => renderLines(lines, font, size));
       }
@@ -90,11 +94,11 @@ function renderTwoPhases(
 
 /** Centres `text` in the largest font that fits, wrapped at spaces, newlines and after hyphens. */
 export function layOutText(text: string, size: DisplaySize): TextLayout {
-  const parsed = parseText(text);
-  if (parsed.result !== 'ok') {
-    return parsed;
+  const parsedText = parseText(text);
+  if (parsedText.result !== 'ok') {
+    return parsedText;
   }
-  const bitmap = renderOnePhase(parsed.segments, size);
+  const bitmap = renderOnePhase(parsedText.segments, size);
   return bitmap ? { result: 'ok', bitmap } : { result: 'tooLong' };
 }
 
@@ -103,12 +107,14 @@ export function layOutTextPhases(
   text: string,
   size: DisplaySize,
 ): { result: 'ok'; bitmaps: Bitmap[] } | TextLayoutError {
-  const parsed = parseText(text);
-  if (parsed.result !== 'ok') {
-    return parsed;
+  const parsedText = parseText(text);
+  if (parsedText.result !== 'ok') {
+    return parsedText;
   }
-  const bitmap = renderOnePhase(parsed.segments, size);
-  const bitmaps = bitmap ? [bitmap] : renderTwoPhases(parsed.segments, size);
+  const bitmap = renderOnePhase(parsedText.segments, size);
+  const bitmaps = bitmap
+    ? [bitmap]
+    : renderTwoPhases(parsedText.segments, size);
   return bitmaps ? { result: 'ok', bitmaps } : { result: 'tooLong' };
 }
 

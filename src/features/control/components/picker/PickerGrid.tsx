@@ -20,7 +20,7 @@ import { useAppStore, useStores } from '../../../../store/useAppStore';
 import { useSystemImageSummaries } from '../../../../store/useSystemImageSummaries';
 import { groupPickerSummaries } from './pickerSummaries';
 
-/** A large library must not push the system images out of reach. */
+/** A large library must not push the system images off screen. */
 const COLLAPSED_ANIMATION_COUNT = 6;
 
 interface PickerGridProps {

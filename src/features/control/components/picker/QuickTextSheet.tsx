@@ -90,7 +90,7 @@ export function QuickTextSheet({
         />
         <View style={styles.caption}>
           <AppText variant="bodyStrong">{formatSize(size)}</AppText>
-          <AppText variant="small" aria-live="polite">
+          <AppText variant="small">
             {content === null
               ? t('library.quickText.hint')
               : t('library.quickText.phases', { count: content.frames.length })}

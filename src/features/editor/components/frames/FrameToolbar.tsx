@@ -49,7 +49,6 @@ export function FrameToolbar(): ReactElement {
     <View style={styles.toolbar}>
       <AppText
         variant="smallStrong"
-        aria-live="polite"
         numberOfLines={2}
         adjustsFontSizeToFit
         style={styles.title}

@@ -28,7 +28,7 @@ export function ToolPalette({
   const hasOnionSkin = useEditorStore(state => state.hasOnionSkin);
   const toggleOnionSkin = useEditorStore(state => state.toggleOnionSkin);
 
-  function describeTool(tool: Tool, icon: IconName): ToolButtonProps {
+  function createToolButtonProps(tool: Tool, icon: IconName): ToolButtonProps {
     return {
       role: 'radio',
       label: t(`editor.tools.${tool}`),
@@ -38,7 +38,10 @@ export function ToolPalette({
     };
   }
 
-  function describeSheet(sheet: ToolSheet, icon: IconName): ToolButtonProps {
+  function createSheetButtonProps(
+    sheet: ToolSheet,
+    icon: IconName,
+  ): ToolButtonProps {
     return {
       label: t(`editor.tools.${sheet}`),
       icon,
@@ -54,16 +57,16 @@ export function ToolPalette({
     onPress: toggleOnionSkin,
   };
   const buttons = [
-    describeTool('pen', 'pencil'),
-    describeTool('eraser', 'eraser'),
-    describeTool('fill', 'format-color-fill'),
-    describeSheet('text', 'format-text'),
-    describeSheet('image', 'image-plus'),
-    describeTool('shape', 'shape-outline'),
-    describeTool('move', 'cursor-move'),
-    describeTool('zoom', 'magnify-plus-outline'),
+    createToolButtonProps('pen', 'pencil'),
+    createToolButtonProps('eraser', 'eraser'),
+    createToolButtonProps('fill', 'format-color-fill'),
+    createSheetButtonProps('text', 'format-text'),
+    createSheetButtonProps('image', 'image-plus'),
+    createToolButtonProps('shape', 'shape-outline'),
+    createToolButtonProps('move', 'cursor-move'),
+    createToolButtonProps('zoom', 'magnify-plus-outline'),
     onionSkinToggle,
-    describeSheet('more', 'dots-horizontal'),
+    createSheetButtonProps('more', 'dots-horizontal'),
   ].map(props => <ToolButton key={props.label} {...props} />);
 
   if (isCompact) {
