@@ -78,4 +78,23 @@ const settings: Scenario = async ({
   await captureScreen('sign-out');
 };
 
-export const accountScenarios: Record<string, Scenario> = { signIn, settings };
+const crash: Scenario = async ({
+  captureScreen,
+  consoleProblems,
+  ...preview
+}) => {
+  await preview.signIn();
+  // Control calls this service in an effect, so without it the error boundary takes over.
+  await preview.evaluateFakes(({ device }) =>
+    Reflect.deleteProperty(device, 'setKeepAwake'),
+  );
+  await preview.pressButton(/^Inspection 14,/);
+  await captureScreen('retry');
+  consoleProblems.splice(0);
+};
+
+export const accountScenarios: Record<string, Scenario> = {
+  signIn,
+  settings,
+  crash,
+};
