@@ -61,7 +61,6 @@ export function VehicleDrawing({
           />
           {frame && (
             <path
-              data-testid="signPixels"
               d={createBitmapPath(decodeBitmap(frame.pixels, size))}
               stroke={colors.ledLit}
               strokeWidth="0.85"

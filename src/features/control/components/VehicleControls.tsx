@@ -65,7 +65,7 @@ export function VehicleControls({
 
 const styles = StyleSheet.create({
   controls: { flex: 1 },
-  notices: { flexGrow: 0, maxHeight: '25%' },
+  notices: { flexGrow: 0, maxHeight: '30%' },
   disabledControls: { opacity: 0.5 },
   cards: { gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.sm },
 });
