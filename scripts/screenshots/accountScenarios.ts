@@ -1,6 +1,6 @@
 import type { Scenario } from './scenario';
 
-const signIn: Scenario = async ({
+const captureSignIn: Scenario = async ({
   captureScreen,
   evaluateFakes,
   page,
@@ -29,7 +29,7 @@ const signIn: Scenario = async ({
   await captureScreen('expired');
 };
 
-const settings: Scenario = async ({
+const captureSettings: Scenario = async ({
   captureScreen,
   evaluateFakes,
   openTab,
@@ -78,7 +78,7 @@ const settings: Scenario = async ({
   await captureScreen('sign-out');
 };
 
-const crash: Scenario = async ({
+const captureCrash: Scenario = async ({
   captureScreen,
   consoleProblems,
   ...preview
@@ -94,7 +94,7 @@ const crash: Scenario = async ({
 };
 
 export const accountScenarios: Record<string, Scenario> = {
-  signIn,
-  settings,
-  crash,
+  'sign-in': captureSignIn,
+  settings: captureSettings,
+  crash: captureCrash,
 };

@@ -1,6 +1,6 @@
 import type { Scenario } from './scenario';
 
-const presetRun: Scenario = async ({
+const capturePresetRun: Scenario = async ({
   captureScreen,
   evaluateFakes,
   pressButton,
@@ -27,7 +27,7 @@ const presetRun: Scenario = async ({
   await captureScreen('pack-up');
 };
 
-const ownPresets: Scenario = async ({
+const captureOwnPresets: Scenario = async ({
   captureScreen,
   page,
   pressButton,
@@ -57,6 +57,6 @@ const ownPresets: Scenario = async ({
 };
 
 export const presetScenarios: Record<string, Scenario> = {
-  presetRun,
-  ownPresets,
+  'preset-run': capturePresetRun,
+  'own-presets': captureOwnPresets,
 };

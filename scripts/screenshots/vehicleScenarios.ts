@@ -1,6 +1,6 @@
 import type { Scenario } from './scenario';
 
-const vehicles: Scenario = async ({
+const captureVehicles: Scenario = async ({
   captureScreen,
   evaluateFakes,
   openTab,
@@ -40,7 +40,7 @@ const vehicles: Scenario = async ({
   await captureScreen('status-disconnected');
 };
 
-const control: Scenario = async ({
+const captureControl: Scenario = async ({
   captureScreen,
   evaluateFakes,
   page,
@@ -77,7 +77,7 @@ const control: Scenario = async ({
   await captureScreen('timeout');
 };
 
-const warnings: Scenario = async ({
+const captureWarnings: Scenario = async ({
   captureScreen,
   evaluateFakes,
   openTab,
@@ -114,7 +114,7 @@ const warnings: Scenario = async ({
   await captureScreen('control');
 };
 
-const connection: Scenario = async ({
+const captureConnection: Scenario = async ({
   captureScreen,
   evaluateFakes,
   openTab,
@@ -142,8 +142,8 @@ const connection: Scenario = async ({
 };
 
 export const vehicleScenarios: Record<string, Scenario> = {
-  vehicles,
-  control,
-  warnings,
-  connection,
+  vehicles: captureVehicles,
+  control: captureControl,
+  warnings: captureWarnings,
+  connection: captureConnection,
 };
