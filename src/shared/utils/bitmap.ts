@@ -11,6 +11,8 @@ export interface Point {
   y: number;
 }
 
+export interface Rectangle extends Point, DisplaySize {}
+
 export function getBitmapByteLength({ width, height }: DisplaySize): number {
   return Math.ceil((width * height) / 8);
 }

@@ -5,10 +5,9 @@ import {
   createBitmap,
   getPixel,
   type Point,
+  type Rectangle,
   setPixel,
 } from './bitmap';
-
-interface Bounds extends Point, DisplaySize {}
 
 /** Returns up to 8 pixels from `pixelIndex` on, in the high bits of one byte. */
 function readPixelByte(
@@ -61,7 +60,7 @@ export function stampBitmap(
   return result;
 }
 
-export function cropBitmap(bitmap: Bitmap, bounds: Bounds): Bitmap {
+export function cropBitmap(bitmap: Bitmap, bounds: Rectangle): Bitmap {
   return stampBitmap(createBitmap(bounds), bitmap, {
     x: -bounds.x,
     y: -bounds.y,
@@ -120,7 +119,11 @@ function getLastLitIndex(pixelByte: number): number {
 }
 
 /** Returns the smallest rectangle that holds every lit pixel, or null for a blank bitmap. */
-export function getLitBounds({ width, height, bytes }: Bitmap): Bounds | null {
+export function getLitBounds({
+  width,
+  height,
+  bytes,
+}: Bitmap): Rectangle | null {
   let minX = width;
   let maxX = -1;
   let minY = height;

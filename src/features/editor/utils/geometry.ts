@@ -1,7 +1,4 @@
-import type { DisplaySize } from '../../../shared/types/displaySize';
 import type { Point } from '../../../shared/utils/bitmap';
-
-export interface Rectangle extends Point, DisplaySize {}
 
 export function clampNumber(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(value, max));

@@ -3,8 +3,8 @@ import {
   type Bitmap,
   cloneBitmap,
   setPixel,
+  type Rectangle,
 } from '../../../shared/utils/bitmap';
-import type { Rectangle } from './geometry';
 
 /** `horizontal` repeats a stroke left and right; `vertical` repeats it top and bottom. */
 export interface Symmetry {

@@ -1,5 +1,4 @@
-import type { Point } from '../../../shared/utils/bitmap';
-import type { Rectangle } from './geometry';
+import type { Point, Rectangle } from '../../../shared/utils/bitmap';
 
 export interface ShapeStyle {
   /** In pixels. An outline grows inwards. */

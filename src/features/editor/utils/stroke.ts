@@ -2,10 +2,11 @@ import {
   type Bitmap,
   createBitmap,
   type Point,
+  type Rectangle,
 } from '../../../shared/utils/bitmap';
 import { stampBitmap } from '../../../shared/utils/bitmapTransforms';
 import { fillArea } from './floodFill';
-import { isSamePoint, type Rectangle, subtractPoints } from './geometry';
+import { isSamePoint, subtractPoints } from './geometry';
 import { addReflections, paintRectangles, type Symmetry } from './paint';
 import {
   rasterizeEllipse,

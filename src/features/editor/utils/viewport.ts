@@ -1,6 +1,6 @@
 import type { DisplaySize } from '../../../shared/types/displaySize';
-import type { Point } from '../../../shared/utils/bitmap';
-import { clampNumber, type Rectangle } from './geometry';
+import type { Point, Rectangle } from '../../../shared/utils/bitmap';
+import { clampNumber } from './geometry';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 8;
